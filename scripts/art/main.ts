@@ -1,0 +1,3 @@
+import {writeSprites} from './sprites';
+
+writeSprites();
