@@ -1,0 +1,26 @@
+import type {Category} from '../../../api';
+
+export const categories = {
+  life_sciences: 'Life Sciences',
+  physical_sciences: 'Physical Sciences',
+  medicine_and_health: 'Medicine and Health',
+  mathematics: 'Mathematics',
+  technology: 'Technology',
+  engineering: 'Engineering',
+  history: 'History',
+  geography: 'Geography',
+  law_and_government: 'Law and Government',
+  business_and_economics: 'Business and Economics',
+  psychology_and_social_sciences: 'Psychology and Social Sciences',
+  philosophy_and_religion: 'Philosophy and Religion',
+  language_and_linguistics: 'Language and Linguistics',
+  literature: 'Literature',
+  arts: 'Arts',
+  film_and_tv: 'Film and TV',
+  music: 'Music',
+  gaming: 'Gaming',
+  sports: 'Sports',
+  food_and_drink: 'Food and Drink',
+  lifestyle_and_culture: 'Lifestyle and Culture',
+  general_knowledge: 'General Knowledge',
+} as const satisfies Record<Category, string>;

@@ -1,0 +1,9 @@
+import type {Tier} from '../../../api';
+
+export const tiers = {
+  easy: 'Easy',
+  medium: 'Medium',
+  hard: 'Hard',
+  expert: 'Expert',
+  legendary: 'Legendary',
+} as const satisfies Record<Tier, string>;
