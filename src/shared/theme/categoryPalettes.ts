@@ -1,4 +1,4 @@
-import type {Category} from '../api';
+import type {Category} from '../api/schema.gen';
 
 export interface CategoryPalette {
   /** Fills icon tiles and colors text on light surfaces. */

@@ -1,4 +1,4 @@
-import type {Tier} from '../api';
+import type {Tier} from '../api/schema.gen';
 
 export interface TierPalette {
   /** Colors text on light surfaces. */

@@ -1,4 +1,4 @@
-import type {Category} from '../../../api';
+import type {Category} from '../../../api/schema.gen';
 
 export const categories = {
   life_sciences: 'Life Sciences',

@@ -1,4 +1,4 @@
-import type {Tier} from '../../../api';
+import type {Tier} from '../../../api/schema.gen';
 
 export const tiers = {
   easy: 'Easy',
