@@ -1,0 +1,78 @@
+import {
+  type QueryClient,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  type Category,
+  type CategoryRating,
+  persistedQueryOptions,
+  type ProgressReport,
+  type RatingHistory,
+  readData,
+  type TopicAccuracy,
+  useApi,
+} from '../../../shared/api';
+
+const RATINGS_KEY = 'ratings';
+
+/** All 22 categories, in display order. */
+export function useRatingsQuery(): UseQueryResult<CategoryRating[]> {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: [RATINGS_KEY],
+    queryFn: async () => (await readData(api.GET('/ratings'))).ratings,
+  });
+}
+
+export function useRatingHistoryQuery(
+  category: Category,
+): UseQueryResult<RatingHistory> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [RATINGS_KEY, category, 'history'],
+    queryFn: () =>
+      readData(
+        api.GET('/ratings/{category}/history', {params: {path: {category}}}),
+      ),
+  });
+}
+
+/** `since` is a local date as YYYY-MM-DD. */
+export function useProgressReportQuery(
+  category: Category,
+  since: string,
+): UseQueryResult<ProgressReport> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [RATINGS_KEY, category, 'progress', since],
+    queryFn: () =>
+      readData(
+        api.GET('/ratings/{category}/progress', {
+          params: {path: {category}, query: {since}},
+        }),
+      ),
+  });
+}
+
+export function useTopicAccuracyQuery(
+  category: Category,
+): UseQueryResult<TopicAccuracy[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [RATINGS_KEY, category, 'topics'],
+    queryFn: async () => {
+      const {topics} = await readData(
+        api.GET('/ratings/{category}/topics', {params: {path: {category}}}),
+      );
+      return topics;
+    },
+  });
+}
+
+/** Marks the ratings, with every history and report, as stale. */
+export function invalidateRatings(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({queryKey: [RATINGS_KEY]});
+}

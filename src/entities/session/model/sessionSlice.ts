@@ -1,0 +1,31 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+export type Session =
+  | {status: 'restoring'}
+  | {status: 'signedOut'; hasExpired: boolean}
+  | {status: 'signedIn'; userId: string};
+
+/** Tokens stay out of this state: they are in the keychain and the token manager. */
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: (): Session => ({status: 'restoring'}),
+  reducers: {
+    sessionStarted: (_, action: PayloadAction<{userId: string}>): Session => ({
+      status: 'signedIn',
+      userId: action.payload.userId,
+    }),
+    sessionEnded: (
+      _,
+      action: PayloadAction<{hasExpired: boolean}>,
+    ): Session => ({
+      status: 'signedOut',
+      hasExpired: action.payload.hasExpired,
+    }),
+  },
+  selectors: {
+    selectSession: session => session,
+  },
+});
+
+export const {sessionStarted, sessionEnded} = sessionSlice.actions;
+export const {selectSession} = sessionSlice.selectors;

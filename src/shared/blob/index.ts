@@ -1,0 +1,1 @@
+export {readDataUrl} from './readDataUrl';

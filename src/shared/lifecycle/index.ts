@@ -1,0 +1,2 @@
+export * from './useIsForeground';
+export * from './useIsOnline';

@@ -1,0 +1,15 @@
+import type {TokenPair} from '../api';
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export interface TokenStorage {
+  load(): Promise<TokenPair | null>;
+  save(tokens: TokenPair): Promise<void>;
+  clear(): Promise<void>;
+}

@@ -1,0 +1,2 @@
+export * from './serverClock';
+export * from './timezone';
