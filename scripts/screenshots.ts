@@ -1,0 +1,104 @@
+// npm run screenshots -- [name-prefix] [--size 390x844] [--scheme light] [--url URL]
+import type {AddressInfo} from 'node:net';
+
+import {chromium, type BrowserContext} from '@playwright/test';
+import {Semaphore} from 'async-mutex';
+import {loadConfig, runServer} from 'metro';
+
+import {getLaunchOptions} from '../e2e/support/chromium';
+import {
+  captureScenario,
+  listScenarios,
+  outputDirectory,
+} from './screenshots/capture';
+import {writeContactSheets} from './screenshots/contactSheets';
+import {parseOptions, type Options} from './screenshots/options';
+
+const concurrentPageCount = 3;
+
+/** Starts Metro on a free port and returns its URL. */
+async function startMetro(): Promise<string> {
+  const config = await loadConfig({config: 'dev/metro.config.js'});
+  const {httpServer} = await runServer(
+    {
+      ...config,
+      server: {...config.server, port: 0},
+      reporter: {update: () => {}},
+    },
+    {host: '127.0.0.1', watch: false},
+  );
+  return `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+}
+
+function printConsoleErrorsOnce(context: BrowserContext): void {
+  const printedTexts = new Set<string>();
+  context.on('console', message => {
+    const text = message.text().slice(0, 300);
+    if (message.type() === 'error' && !printedTexts.has(text)) {
+      printedTexts.add(text);
+      console.warn(`console.error at ${message.page()?.url()}\n  ${text}`);
+    }
+  });
+}
+
+/** Returns the errors of the scenarios that failed. */
+async function captureGallery(
+  context: BrowserContext,
+  options: Options,
+): Promise<Error[]> {
+  const scenarios = (await listScenarios(context)).filter(({name}) =>
+    name.startsWith(options.namePrefix),
+  );
+  if (scenarios.length === 0) {
+    throw new Error(`No scenario name starts with "${options.namePrefix}"`);
+  }
+  const semaphore = new Semaphore(concurrentPageCount);
+  const results = await Promise.allSettled(
+    scenarios.flatMap(scenario =>
+      options.devices.map(device =>
+        semaphore.runExclusive(() =>
+          captureScenario(context, scenario, device, options.colorSchemes),
+        ),
+      ),
+    ),
+  );
+  const screenshots = results.flatMap(result =>
+    result.status === 'fulfilled' ? result.value : [],
+  );
+  const sheetPaths = await writeContactSheets(screenshots);
+  console.log(`${screenshots.length} screenshots in ${outputDirectory}`);
+  console.log(sheetPaths.join('\n'));
+  return results.flatMap(result =>
+    result.status === 'rejected' ? [result.reason] : [],
+  );
+}
+
+async function main(): Promise<void> {
+  const options = parseOptions();
+  const baseURL = options.metroUrl ?? (await startMetro());
+  const browser = await chromium.launch(getLaunchOptions());
+  const context = await browser.newContext({
+    baseURL,
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+  });
+  context.setDefaultTimeout(20_000);
+  context.setDefaultNavigationTimeout(90_000);
+  printConsoleErrorsOnce(context);
+  const errors = await captureGallery(context, options).finally(() =>
+    browser.close(),
+  );
+  for (const error of errors) {
+    console.error(`\n${error.message}\n${error.cause}`);
+  }
+  // Metro's server and workers would keep the process alive.
+  process.exit(errors.length === 0 ? 0 : 1);
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
