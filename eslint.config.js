@@ -1,6 +1,47 @@
+const {readdirSync} = require('node:fs');
+const path = require('node:path');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const {createNodeResolver, importX} = require('eslint-plugin-import-x');
 
 const testFiles = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+
+const layers = ['app', 'screens', 'features', 'entities', 'shared'];
+
+const downwardImportZones = layers.slice(1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: layers.slice(0, index + 1).map(higherLayer => `src/${higherLayer}`),
+  message: `Imports run downward: ${layers.join(', ')}.`,
+}));
+
+const slices = readdirSync(path.join(__dirname, 'src'), {recursive: true})
+  .map(entry => `src/${entry.replaceAll(path.sep, '/')}`)
+  .filter(entry => /^src\/(screens|features|entities)\/[^/.]+$/.test(entry));
+
+const sliceIndexZones = slices.map(slice => ({
+  target: ['src/app', ...slices.filter(other => other !== slice)],
+  from: slice,
+  except: ['./index.ts'],
+  message: `Import from ${slice}/index.ts.`,
+}));
+
+const entryPointZones = [
+  {
+    target: layers.map(layer => `src/${layer}`),
+    from: 'src/adapters',
+    message: 'Only an entry point imports the native adapters.',
+  },
+  {
+    target: 'src/adapters',
+    from: 'src',
+    except: ['./adapters', './shared'],
+    message: 'An adapter depends on src/shared alone.',
+  },
+  {
+    target: ['src', 'index.js'],
+    from: ['dev', 'e2e', 'scripts'],
+    message: 'The release must work without development code.',
+  },
+];
 
 const missingIntlApis = [
   'DisplayNames',
@@ -39,9 +80,27 @@ module.exports = [
     },
   },
   {
-    files: ['src/**/*.{ts,tsx}'],
+    files: ['index.js', 'src/**/*.{ts,tsx}'],
     ignores: testFiles,
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/resolver-next': [
+        createNodeResolver({extensions: ['.ts', '.tsx', '.js']}),
+      ],
+    },
     rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            ...downwardImportZones,
+            ...sliceIndexZones,
+            ...entryPointZones,
+          ],
+        },
+      ],
+      'no-restricted-imports': ['error', 'react-dom', 'react-native-web'],
       'no-restricted-properties': ['error', ...missingIntlApis],
       'no-restricted-syntax': ['error', signDisplayOption, colorLiteral],
       'react-native/no-color-literals': 'error',

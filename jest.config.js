@@ -17,7 +17,7 @@ const untranspiledPackages = [
   'uuid',
 ];
 
-function createProject(platform) {
+function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
@@ -36,7 +36,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    {displayName: 'scripts', roots: ['<rootDir>/scripts']},
+  ],
   // With a cold cache, a file's first render also compiles React Native.
   testTimeout: 120_000,
 };

@@ -7,6 +7,7 @@ import {outputDirectory, type Screenshot} from './capture';
 
 const columnCount = 5;
 const tilesPerSheet = 10;
+const maxSheetWidth = 2000;
 const gap = 32;
 const captionHeight = 64;
 const background = '#C9CFDC';
@@ -40,7 +41,9 @@ async function writeSheet(
     tiles.length === 1
       ? sharp(tiles[0])
       : sharp(tiles, {join: {across, background}});
-  await sheet.jpeg({quality: 90}).toFile(filePath);
+  await sheet
+    .resize({width: maxSheetWidth, withoutEnlargement: true})
+    .toFile(filePath);
 }
 
 function getSheetName({scenarioName, variant}: Screenshot): string {
@@ -62,7 +65,7 @@ export async function writeContactSheets(
     for (let sheetNumber = 1; remaining.length > 0; sheetNumber++) {
       const filePath = path.join(
         sheetDirectory,
-        `${sheetName}.${sheetNumber}.jpg`,
+        `${sheetName}.${sheetNumber}.png`,
       );
       await writeSheet(remaining.splice(0, tilesPerSheet), filePath);
       filePaths.push(filePath);
