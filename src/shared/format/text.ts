@@ -8,3 +8,8 @@ export function getInitial(text: string): string {
   const [firstCharacter = ''] = Array.from(text.trim());
   return firstCharacter.toUpperCase();
 }
+
+/** Joins the present parts so that a screen reader pauses between them. */
+export function joinSentences(...parts: Array<string | undefined>): string {
+  return parts.filter(Boolean).join('. ');
+}

@@ -53,7 +53,8 @@ export const lightGradients = {
     {offset: 0.31, color: '#8FD4FF', opacity: 0.19},
     {offset: 0.38, color: '#FFFFFF', opacity: 0},
   ],
-  shimmer: createFade('#FFFFFF', [0, 0.5, 0]),
+  shimmer: createFade('#FFFFFF', [0, 0.5, 0], [0.33, 0.5, 0.67]),
+  sheen: createFade('#FFFFFF', [0, 0.45, 0], [0.33, 0.5, 0.67]),
   logoBackground: createGradient(['#1F93FF', '#0868E8', '#3A2BC4']),
   logoStroke: createGradient(['#D3E9FF', '#7DB7FF']),
   logoSpark: createGradient(['#FFDD7A', '#FF7F6B'], [0.2, 1]),
@@ -64,5 +65,5 @@ export type Gradients = Record<keyof typeof lightGradients, Gradient>;
 export const darkGradients: Gradients = {
   ...lightGradients,
   header: createGradient(['#1A3391', '#111B52', '#0A0E1A'], [0, 0.48, 1]),
-  shimmer: createFade('#FFFFFF', [0, 0.07, 0]),
+  shimmer: createFade('#FFFFFF', [0, 0.07, 0], [0.33, 0.5, 0.67]),
 };

@@ -5,6 +5,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
+  dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading',
   openMenu: 'Open menu',
@@ -31,15 +32,19 @@ export const common = {
   failure: {
     timeout: {
       title: 'That took too long',
-      advice: 'Check your connection and try again.',
+      message: 'Check your connection and try again.',
     },
     offline: {
       title: 'You’re offline',
-      advice: 'Connect to the internet and try again.',
+      message: 'Connect to the internet and try again.',
+    },
+    rateLimited: {
+      title: 'Too many tries',
+      message: 'Wait a few minutes, then try again.',
     },
     other: {
       title: 'Something went wrong',
-      advice: 'Please try again in a moment.',
+      message: 'Please try again in a moment.',
     },
   },
 } as const;

@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
+import {defineStyles, useTheme} from '../../theme';
+import {Icon, type IconName} from '../content/Icon';
+import {Text} from '../content/Text';
+import {LinearFill} from '../graphics/LinearFill';
+import {edgeHeights, getButtonAppearance, type ButtonKind} from './buttonKinds';
+import {RaisedPressable} from './RaisedPressable';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: ButtonKind;
+  icon?: IconName;
+  size?: 'regular' | 'small';
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  size = 'regular',
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const {colors, gradients, radii, isCompact} = useTheme();
+  const styles = useStyleSheet();
+  const {shape, face, edge, content} = getButtonAppearance(kind, isDisabled);
+  const isSmall = size === 'small' || shape === 'ghost';
+  return (
+    <RaisedPressable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      edgeColor={colors[edge]}
+      edgeHeight={edgeHeights[shape]}
+      radius={radii.button}
+      style={[isSmall ? styles.small : styles.regular, style]}
+      faceStyle={[
+        styles.face,
+        shape === 'outlined' && styles.outlined,
+        {backgroundColor: colors[face]},
+      ]}>
+      {face === 'gold' && <LinearFill gradient={gradients.gold} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {icon && !isLoading && <Icon name={icon} size={22} color={content} />}
+      <Text
+        variant={isSmall || isCompact ? 'strong' : 'button'}
+        color={content}
+        align="center"
+        style={styles.label}>
+        {label}
+      </Text>
+    </RaisedPressable>
+  );
+}
+
+const useStyleSheet = defineStyles(({colors, sizes, spacing}) => ({
+  regular: {minHeight: sizes.button + edgeHeights.filled},
+  small: {minHeight: sizes.touchTarget + edgeHeights.ghost},
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    overflow: 'hidden',
+  },
+  outlined: {borderWidth: 1.5, borderColor: colors.border},
+  label: {flexShrink: 1},
+}));
