@@ -1,1 +1,1 @@
-DROP TABLE sessions, email_codes, users;
+DROP TABLE apple_revocations, apple_identities, sessions, email_codes, users;

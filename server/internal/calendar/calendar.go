@@ -34,6 +34,15 @@ func LoadZone(name string) (*time.Location, error) {
 	return nil, apperror.NewInvalidField("timezone", "%q is not an IANA time zone", name)
 }
 
+// ValidateOptionalZone returns the error of LoadZone for a name that is present.
+func ValidateOptionalZone(name *string) error {
+	if name == nil {
+		return nil
+	}
+	_, err := LoadZone(*name)
+	return err
+}
+
 // ToLocalDate returns the calendar date of instant in zone.
 func ToLocalDate(instant time.Time, zone *time.Location) time.Time {
 	year, month, day := instant.In(zone).Date()

@@ -5,6 +5,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"strings"
 	"time"
 
@@ -55,4 +57,16 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 func IsUniqueViolation(err error, constraintName string) bool {
 	pgErr, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && pgErr.Code == pgerrcode.UniqueViolation && pgErr.ConstraintName == constraintName
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or
+// overloaded, so that the same request can succeed later.
+func IsUnavailable(err error) bool {
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return pgerrcode.IsConnectionException(pgErr.Code) ||
+			pgerrcode.IsInsufficientResources(pgErr.Code) ||
+			pgerrcode.IsOperatorIntervention(pgErr.Code)
+	}
+	_, isNetworkError := errors.AsType[net.Error](err) // Includes context.DeadlineExceeded.
+	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
 }

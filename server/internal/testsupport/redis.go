@@ -31,6 +31,7 @@ func NewRedis(t testing.TB) (client *redis.Client, prefix string) {
 		for keys.Next(ctx) {
 			client.Del(ctx, keys.Val())
 		}
+		client.SRem(ctx, "asynq:queues", prefix)
 		_ = client.Close()
 	})
 	return client, prefix
