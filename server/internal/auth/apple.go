@@ -13,6 +13,9 @@ import (
 	"witmark/server/internal/calendar"
 )
 
+// AppleRevocationJobName is the job that calls RevokeAppleTokens.
+const AppleRevocationJobName = "revoke_apple_tokens"
+
 // SignInWithApple verifies Apple's identity token and starts a session.
 func (s *Service) SignInWithApple(ctx context.Context, clientIP string, request api.AppleSignInRequest) (api.TokenPair, error) {
 	if err := calendar.ValidateOptionalZone(request.Timezone); err != nil {

@@ -8,10 +8,8 @@ import (
 	"net/netip"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"witmark/server/internal/apperror"
 	"witmark/server/internal/apple"
 	"witmark/server/internal/clock"
 	"witmark/server/internal/mail"
@@ -35,18 +33,6 @@ type Service struct {
 	Apple      *apple.Client
 	Limiter    *ratelimit.Limiter
 	RateLimits RateLimits
-}
-
-// RequireUser returns apperror.ErrUnknownUser if the account of userID was deleted.
-func (s *Service) RequireUser(ctx context.Context, userID uuid.UUID) error {
-	var exists bool
-	if err := s.Pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM users WHERE id = $1)`, userID).Scan(&exists); err != nil {
-		return fmt.Errorf("find user_id=%s: %w", userID, err)
-	}
-	if !exists {
-		return apperror.ErrUnknownUser
-	}
-	return nil
 }
 
 // DeleteExpiredCredentials deletes the e-mail codes and sessions that can no longer be used.

@@ -2,55 +2,59 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+
+	"witmark/server/internal/account"
+	"witmark/server/internal/dataexport"
+	"witmark/server/internal/membership"
+	"witmark/server/internal/photo"
 )
 
-type AccountHandlers struct{}
+// AccountHandlers implements the operations tagged "account", "membership" and "files".
+type AccountHandlers struct {
+	Accounts   *account.Service
+	Membership *membership.Service
+	Photos     *photo.Service
+	Exports    *dataexport.Service
+}
 
-func (h AccountHandlers) GetCurrentUser(ctx context.Context, request GetCurrentUserRequestObject) (GetCurrentUserResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (h AccountHandlers) GetCurrentUser(ctx context.Context, _ GetCurrentUserRequestObject) (GetCurrentUserResponseObject, error) {
+	user, err := h.readCurrentUser(ctx)
+	return GetCurrentUser200JSONResponse{user}, err
 }
 
 func (h AccountHandlers) UpdateCurrentUser(ctx context.Context, request UpdateCurrentUserRequestObject) (UpdateCurrentUserResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	if err := h.Accounts.UpdateSettings(ctx, getUserID(ctx), *request.Body); err != nil {
+		return nil, err
+	}
+	user, err := h.readCurrentUser(ctx)
+	return UpdateCurrentUser200JSONResponse{user}, err
 }
 
-func (h AccountHandlers) DeleteCurrentUser(ctx context.Context, request DeleteCurrentUserRequestObject) (DeleteCurrentUserResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (h AccountHandlers) DeleteCurrentUser(ctx context.Context, _ DeleteCurrentUserRequestObject) (DeleteCurrentUserResponseObject, error) {
+	return DeleteCurrentUser204Response{}, h.Accounts.DeleteUser(ctx, getUserID(ctx))
 }
 
 func (h AccountHandlers) SetDisplayName(ctx context.Context, request SetDisplayNameRequestObject) (SetDisplayNameResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	if err := h.Accounts.SetDisplayName(ctx, getUserID(ctx), request.Body.DisplayName); err != nil {
+		return nil, err
+	}
+	user, err := h.readCurrentUser(ctx)
+	return SetDisplayName200JSONResponse{user}, err
 }
 
 func (h AccountHandlers) SetPushToken(ctx context.Context, request SetPushTokenRequestObject) (SetPushTokenResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	return SetPushToken204Response{}, h.Accounts.SetPushToken(ctx, getUserID(ctx), request.Body.Token)
 }
 
 func (h AccountHandlers) SetEntitlement(ctx context.Context, request SetEntitlementRequestObject) (SetEntitlementResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	if err := h.Membership.RecordReceipt(ctx, getUserID(ctx), request.Body.Receipt); err != nil {
+		return nil, err
+	}
+	user, err := h.readCurrentUser(ctx)
+	return SetEntitlement200JSONResponse{user}, err
 }
 
-func (h AccountHandlers) SetPhoto(ctx context.Context, request SetPhotoRequestObject) (SetPhotoResponseObject, error) {
-	return nil, errors.ErrUnsupported
-}
-
-func (h AccountHandlers) DeletePhoto(ctx context.Context, request DeletePhotoRequestObject) (DeletePhotoResponseObject, error) {
-	return nil, errors.ErrUnsupported
-}
-
-func (h AccountHandlers) GetPhoto(ctx context.Context, request GetPhotoRequestObject) (GetPhotoResponseObject, error) {
-	return nil, errors.ErrUnsupported
-}
-
-func (h AccountHandlers) StartDataExport(ctx context.Context, request StartDataExportRequestObject) (StartDataExportResponseObject, error) {
-	return nil, errors.ErrUnsupported
-}
-
-func (h AccountHandlers) GetDataExport(ctx context.Context, request GetDataExportRequestObject) (GetDataExportResponseObject, error) {
-	return nil, errors.ErrUnsupported
-}
-
-func (h AccountHandlers) DownloadDataExport(ctx context.Context, request DownloadDataExportRequestObject) (DownloadDataExportResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (h AccountHandlers) readCurrentUser(ctx context.Context) (CurrentUserJSONResponse, error) {
+	user, err := h.Accounts.GetUser(ctx, getUserID(ctx))
+	return CurrentUserJSONResponse(user), err
 }

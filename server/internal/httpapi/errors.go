@@ -15,7 +15,6 @@ import (
 
 	"witmark/server/api"
 	"witmark/server/internal/apperror"
-	"witmark/server/internal/auth"
 	"witmark/server/internal/postgres"
 )
 
@@ -76,7 +75,7 @@ func abortWithParameterError(c *gin.Context, err error, _ int) {
 }
 
 // writeErrors sends the error of an aborted request as an api.ErrorBody.
-func writeErrors(users *auth.Service) gin.HandlerFunc {
+func writeErrors(database postgres.Querier) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		c.Next()
 		if len(c.Errors) == 0 || c.Writer.Written() {
@@ -88,7 +87,7 @@ func writeErrors(users *auth.Service) gin.HandlerFunc {
 		}
 		appErr := toAppError(c.Errors.Last().Err)
 		// Whatever a deleted user's request failed on, such as a foreign key, the answer is 401.
-		if appErr.Code != api.ErrorCodeServiceUnavailable && isFromDeletedUser(c, users) {
+		if appErr.Code != api.ErrorCodeServiceUnavailable && isFromDeletedUser(c, database) {
 			appErr = toAppError(apperror.ErrUnknownUser)
 		}
 		if appErr.RetryAfter > 0 {
@@ -108,11 +107,11 @@ func toAppError(err error) *apperror.Error {
 	return &apperror.Error{Code: api.ErrorCodeInternalError, Message: "internal server error"}
 }
 
-func isFromDeletedUser(c *gin.Context, users *auth.Service) bool {
+func isFromDeletedUser(c *gin.Context, database postgres.Querier) bool {
 	if _, isAuthenticated := c.Get(userIDKey); !isAuthenticated {
 		return false
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), userLookupTimeout)
 	defer cancel()
-	return errors.Is(users.RequireUser(ctx, getUserID(c)), apperror.ErrUnknownUser)
+	return errors.Is(postgres.RequireUser(ctx, database, getUserID(c)), apperror.ErrUnknownUser)
 }

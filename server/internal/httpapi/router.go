@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"witmark/server/api"
@@ -37,6 +38,7 @@ type Handlers struct {
 
 // Options holds the dependencies of the middleware.
 type Options struct {
+	Pool    *pgxpool.Pool
 	Tokens  *auth.TokenIssuer
 	Logger  *slog.Logger
 	Metrics prometheus.Registerer
@@ -61,7 +63,7 @@ func NewRouter(handlers Handlers, options Options) (*gin.Engine, error) {
 		logRequests(options.Logger),
 		measureRequests(options.Metrics),
 		setResponseHeaders,
-		writeErrors(handlers.Auth),
+		writeErrors(options.Pool),
 		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
 		authenticateRequests(routes, options.Tokens),
 		validateRequests(routes),

@@ -68,7 +68,8 @@ func (q *Queue) TryEnqueue(ctx context.Context, jobNames ...string) {
 func (q *Queue) Run(ctx context.Context, jobs []Job) error {
 	logger := asynqLogger{q.logger}
 	mux := asynq.NewServeMux()
-	scheduler := asynq.NewSchedulerFromRedisClient(q.redis, &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
+	// A scheduler closes its Redis client on shutdown, so it cannot share q.redis.
+	scheduler := asynq.NewScheduler(toAsynqOptions(q.redis.Options()), &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
 	for _, job := range jobs {
 		mux.HandleFunc(job.Name, func(ctx context.Context, _ *asynq.Task) error { return job.Run(ctx) })
 		// Every instance's scheduler enqueues the task; Unique drops those that overlap.
@@ -100,6 +101,13 @@ func (q *Queue) Run(ctx context.Context, jobs []Job) error {
 
 func (q *Queue) newTask(jobName string) *asynq.Task {
 	return asynq.NewTask(jobName, nil, asynq.Queue(q.name), asynq.MaxRetry(maxRetryCount))
+}
+
+func toAsynqOptions(options *redis.Options) asynq.RedisClientOpt {
+	return asynq.RedisClientOpt{
+		Network: options.Network, Addr: options.Addr, DB: options.DB,
+		Username: options.Username, Password: options.Password, TLSConfig: options.TLSConfig,
+	}
 }
 
 // asynqLogger adapts slog to asynq.Logger.

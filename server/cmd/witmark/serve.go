@@ -1,0 +1,41 @@
+package main
+
+import (
+	"log/slog"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/spf13/cobra"
+
+	"witmark/server/internal/app"
+	"witmark/server/internal/clock"
+)
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Serve the API and run the background jobs",
+		Args:  cobra.NoArgs,
+		RunE:  runServer,
+	}
+}
+
+func runServer(command *cobra.Command, _ []string) error {
+	config, err := app.ParseConfig(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(command.OutOrStdout(), &slog.HandlerOptions{Level: config.LogLevel}))
+	slog.SetDefault(logger)
+	// Store billing is integrated by passing its membership.ReceiptVerifier here.
+	server, err := app.New(command.Context(), config, app.Dependencies{Clock: clock.System{}, Logger: logger})
+	if err != nil {
+		return err
+	}
+	defer server.Close()
+	listener, err := app.Listen("HTTP_ADDR", config.HTTPAddr)
+	if err != nil {
+		return err
+	}
+	return server.Run(command.Context(), listener)
+}

@@ -1,0 +1,53 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"witmark/server/internal/app"
+	"witmark/server/internal/postgres"
+)
+
+// prepareDatabase creates the database if it is missing, and migrates it.
+//
+// The returned prefix contains the database's name, so that development servers can share one Redis,
+// and its object id, so that a recreated database inherits no rate limit or job.
+func prepareDatabase(ctx context.Context, databaseURL string) (redisPrefix string, err error) {
+	pool, err := postgres.Connect(ctx, databaseURL)
+	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && pgErr.Code == pgerrcode.InvalidCatalogName {
+		pool, err = createDatabase(ctx, databaseURL)
+	}
+	if err != nil {
+		return "", app.NewConnectionError("DATABASE_URL", databaseURL, err)
+	}
+	defer pool.Close()
+	if err := postgres.MigrateUp(databaseURL); err != nil {
+		return "", err
+	}
+	err = pool.QueryRow(ctx, `SELECT datname || '_' || oid FROM pg_database WHERE datname = current_database()`).Scan(&redisPrefix)
+	return redisPrefix, err
+}
+
+func createDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, err
+	}
+	databaseName := config.ConnConfig.Database
+	config.ConnConfig.Database = "postgres"
+	conn, err := pgx.ConnectConfig(ctx, config.ConnConfig)
+	if err != nil {
+		return nil, err
+	}
+	defer conn.Close(ctx)
+	if _, err := conn.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{databaseName}.Sanitize()); err != nil {
+		return nil, fmt.Errorf("create database=%s: %w", databaseName, err)
+	}
+	return postgres.Connect(ctx, databaseURL)
+}

@@ -1,0 +1,7 @@
+package app
+
+import "witmark/server/internal/httpapi"
+
+func (a *App) newPlayHandlers() httpapi.PlayHandlers {
+	return httpapi.PlayHandlers{}
+}

@@ -1,0 +1,37 @@
+package dataexport
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"witmark/server/internal/postgres"
+)
+
+// sections lists each table that holds a user's data, with the query for the rows of user $1. A test
+// compares it with the schema. It is explicit so that credentials are never exported by accident.
+var sections = []struct{ tableName, query string }{
+	{"users", `SELECT * FROM users WHERE id = $1`},
+	{"sessions", `SELECT created_at, expires_at FROM sessions WHERE user_id = $1 ORDER BY created_at`},
+	{"apple_identities", `SELECT subject FROM apple_identities WHERE user_id = $1`},
+	{"entitlements", `SELECT * FROM entitlements WHERE user_id = $1 ORDER BY expires_at`},
+	{"data_exports", `SELECT requested_at, expires_at FROM data_exports WHERE user_id = $1`},
+}
+
+// readDocument returns a JSON object with one array of rows per section. It uses one statement, so
+// that all sections come from one snapshot.
+func readDocument(ctx context.Context, database postgres.Querier, userID uuid.UUID) ([]byte, error) {
+	arguments := make([]string, len(sections))
+	for index, section := range sections {
+		arguments[index] = fmt.Sprintf(`'%s', (SELECT coalesce(json_agg(section), '[]') FROM (%s) AS section)`,
+			section.tableName, section.query)
+	}
+	var document []byte
+	err := database.QueryRow(ctx, `SELECT json_build_object(`+strings.Join(arguments, ", ")+`)`, userID).Scan(&document)
+	if err != nil {
+		return nil, fmt.Errorf("read export document: %w", err)
+	}
+	return document, nil
+}
