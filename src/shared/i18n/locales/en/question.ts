@@ -1,1 +1,37 @@
-export const question = {} as const;
+export const question = {
+  difficulty: 'Difficulty',
+  yourRating: 'Your rating',
+  openHint: 'Double-tap to open',
+  resumeHint: 'Double-tap to continue',
+  reviewHint: 'Double-tap to review',
+  review: 'Review',
+  reviewLastSeen_one: 'Review · last seen yesterday',
+  reviewLastSeen_other: 'Review · last seen {{count}} days ago',
+  optionLetters: 'ABCD',
+  oneGuess: 'One guess. Your tap locks it in.',
+  checking: 'Locked in. Checking…',
+  yourPick: 'Your pick',
+  correctAnswer: 'Correct answer',
+  report: 'Report',
+  reportLabel: 'Report this question',
+  result: {
+    correct: 'Correct. That stuck!',
+    wrong: 'Not this time',
+    rating: '{{category}}, now {{rating}}',
+  },
+  gradePrompt: 'How well did you know it?',
+  gradeLabel: '{{grade}}, {{interval}}',
+  grades: {again: 'Again', hard: 'Hard', good: 'Good', easy: 'Easy'},
+  pending: {
+    chip: 'Pending rating',
+    title: 'Your answer is locked in',
+    offlineMessage:
+      'The correct answer and your rating change appear here once you’re back online.',
+    stalledMessage:
+      'The correct answer and your rating change appear here as soon as we get through.',
+    savedCards_zero: 'Offline · no saved cards left',
+    savedCards_one: 'Offline · {{count}} saved card left to play',
+    savedCards_other: 'Offline · {{count}} saved cards left to play',
+    stillTrying: 'Slow connection · still trying',
+  },
+} as const;

@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {FeedCard} from '../../../../shared/api';
+import {
+  categoryPalettes,
+  createGradient,
+  defineStyles,
+  maxFontScales,
+  useIsCompact,
+  withOpacity,
+} from '../../../../shared/theme';
+import {LinearFill, Text} from '../../../../shared/ui';
+import {TierBadge} from '../../../rating';
+import {TopicThumbnail} from '../art/TopicThumbnail';
+
+interface CardHeaderProps {
+  card: FeedCard;
+  isCollapsed: boolean;
+}
+
+/** Replaces the art banner after an answer, and when the question needs its space. */
+export function CardHeader({card, isCollapsed}: CardHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyleSheet();
+  const isCompact = useIsCompact();
+  const {base, light, dark} = categoryPalettes[card.category];
+  return (
+    <View style={[styles.header, isCollapsed && styles.collapsedHeader]}>
+      <LinearFill
+        gradient={createGradient([dark, base], [0.35, 1])}
+        angle={92}
+      />
+      {!isCompact && (
+        <TopicThumbnail
+          artKey={card.artKey}
+          category={card.category}
+          style={[styles.thumbnail, isCollapsed && styles.collapsedThumbnail]}
+        />
+      )}
+      <View style={styles.titles}>
+        <Text
+          variant="caption"
+          font="bold"
+          tint={light}
+          maxFontSizeMultiplier={maxFontScales.large}>
+          {t(`categories.${card.category}`)}
+        </Text>
+        <Text
+          variant={isCompact ? 'strong' : 'subheading'}
+          font="displayBold"
+          color="onStage"
+          maxFontSizeMultiplier={maxFontScales.large}>
+          {card.topic}
+        </Text>
+      </View>
+      <TierBadge tier={card.tier} />
+    </View>
+  );
+}
+
+const useStyleSheet = defineStyles(({colors, gutter, radii, spacing}) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 68,
+    paddingLeft: spacing.lg,
+    paddingRight: gutter,
+    paddingVertical: 6,
+  },
+  collapsedHeader: {minHeight: 52},
+  thumbnail: {
+    width: 46,
+    height: 46,
+    marginRight: spacing.md,
+    borderRadius: radii.control,
+    boxShadow: `0 0 0 1.5px ${withOpacity(colors.white, 0.33)}`,
+  },
+  collapsedThumbnail: {width: 36, height: 36, borderRadius: radii.tile},
+  titles: {flex: 1, marginRight: spacing.xs},
+}));
