@@ -19,6 +19,13 @@ export const common = {
   memberWithNumber: 'Member #{{memberNumber}}',
   pointsToTier: '{{points}} to {{tier}}',
   topTier: 'Top tier',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  linkFailed: 'We couldn’t open that link.',
   duration: {
     minutes: '{{minutes}} min',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',

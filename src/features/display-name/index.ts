@@ -1,0 +1,2 @@
+export {useDisplayNameForm} from './hooks/useDisplayNameForm';
+export {DisplayNameForm} from './ui/DisplayNameForm';
