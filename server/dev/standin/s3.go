@@ -22,3 +22,11 @@ func StartS3Server() *S3Server {
 		EndpointURL: server.URL, Region: "us-east-1", Bucket: "witmark", AccessKeyID: "development", SecretAccessKey: "development",
 	}}
 }
+
+// SetS3Variables writes config to the S3_ variables of environment.
+func SetS3Variables(environment map[string]string, config objectstore.Config) {
+	environment["S3_ENDPOINT_URL"] = config.EndpointURL
+	environment["S3_BUCKET"] = config.Bucket
+	environment["S3_ACCESS_KEY_ID"] = config.AccessKeyID
+	environment["S3_SECRET_ACCESS_KEY"] = config.SecretAccessKey
+}

@@ -44,7 +44,7 @@ func (s *Services) Close() {
 // the addresses of PostgreSQL and Redis.
 func (s *Services) BuildEnvironment() map[string]string {
 	smtpHost, smtpPort, _ := net.SplitHostPort(s.Mail.Addr)
-	return map[string]string{
+	environment := map[string]string{
 		"METRICS_ADDR": "127.0.0.1:0",
 		"TOKEN_SECRET": TokenSecret,
 		// Every local client has the same address.
@@ -55,15 +55,12 @@ func (s *Services) BuildEnvironment() map[string]string {
 		"SMTP_SECURITY": "none",
 		"SMTP_FROM":     "Witmark <sign-in@witmark.test>",
 
-		"S3_ENDPOINT_URL":      s.S3.Config.EndpointURL,
-		"S3_BUCKET":            s.S3.Config.Bucket,
-		"S3_ACCESS_KEY_ID":     s.S3.Config.AccessKeyID,
-		"S3_SECRET_ACCESS_KEY": s.S3.Config.SecretAccessKey,
-
 		"APPLE_ISSUER_URL":  s.Apple.Config.IssuerURL,
 		"APPLE_CLIENT_ID":   s.Apple.Config.ClientID,
 		"APPLE_TEAM_ID":     s.Apple.Config.TeamID,
 		"APPLE_KEY_ID":      s.Apple.Config.KeyID,
 		"APPLE_PRIVATE_KEY": s.Apple.Config.PrivateKey,
 	}
+	SetS3Variables(environment, s.S3.Config)
+	return environment
 }

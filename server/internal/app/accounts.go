@@ -43,9 +43,9 @@ func (a *App) newAccountHandlers() (httpapi.AccountHandlers, error) {
 	exports := &dataexport.Service{Pool: a.Pool, Clock: a.Clock, Store: store, Jobs: a.queue, Limiter: a.limiter}
 	deleteDueObjects := func(ctx context.Context) error { return store.DeleteDueObjects(ctx, a.Pool, a.Clock.Now()) }
 	a.Jobs = append(a.Jobs,
-		jobs.Job{Name: dataexport.BuildJobName, Schedule: "*/5 * * * *", Run: exports.BuildPendingExports},
+		jobs.Job{Name: dataexport.BuildJobName, Schedule: "@every 5m", Run: exports.BuildPendingExports},
 		jobs.Job{Name: "delete_expired_exports", Schedule: "@hourly", Run: exports.DeleteExpiredExports},
-		jobs.Job{Name: objectstore.DeletionJobName, Schedule: "*/5 * * * *", Run: deleteDueObjects},
+		jobs.Job{Name: objectstore.DeletionJobName, Schedule: "@every 5m", Run: deleteDueObjects},
 	)
 	return httpapi.AccountHandlers{
 		Accounts:   &account.Service{Pool: a.Pool, Clock: a.Clock, Jobs: a.queue},

@@ -18,6 +18,15 @@ var sections = []struct{ tableName, query string }{
 	{"apple_identities", `SELECT subject FROM apple_identities WHERE user_id = $1`},
 	{"entitlements", `SELECT * FROM entitlements WHERE user_id = $1 ORDER BY expires_at`},
 	{"data_exports", `SELECT requested_at, expires_at FROM data_exports WHERE user_id = $1`},
+	{"category_ratings", `SELECT * FROM category_ratings WHERE user_id = $1 ORDER BY category`},
+	{"attempts", `
+		SELECT attempts.*, (SELECT stem FROM questions WHERE questions.id = question_id)
+		FROM attempts WHERE user_id = $1 ORDER BY rated_at, attempt_number`},
+	{"review_cards", `SELECT * FROM review_cards WHERE user_id = $1 ORDER BY due`},
+	{"feed_cards", `SELECT * FROM feed_cards WHERE user_id = $1 ORDER BY issued_at`},
+	{"daily_usage", `SELECT * FROM daily_usage WHERE user_id = $1 ORDER BY local_date`},
+	{"completed_dates", `SELECT * FROM completed_dates WHERE user_id = $1 ORDER BY local_date`},
+	{"question_reports", `SELECT * FROM question_reports WHERE user_id = $1 ORDER BY created_at`},
 }
 
 // readDocument returns a JSON object with one array of rows per section. It uses one statement, so
