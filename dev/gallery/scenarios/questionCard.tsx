@@ -1,0 +1,170 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {
+  ClosedCard,
+  OpenedCard,
+  type AnswerState,
+} from '../../../src/entities/question';
+import type {FeedCard} from '../../../src/shared/api';
+import {defineStyles} from '../../../src/shared/theme';
+import {
+  createRevealedAnswer,
+  longestCard,
+  longestResult,
+  sampleCard,
+  sampleResult,
+} from '../../samples/questionCards';
+import type {Scenario} from '../scenario';
+import {ignoreEvent} from './kit/ignoreEvent';
+
+/** Leaves the space that the feed's header and tab bar take. */
+function CardSlot({children}: PropsWithChildren): ReactElement {
+  return <View style={useSlotStyles().slot}>{children}</View>;
+}
+
+const useSlotStyles = defineStyles(({gutter, isCompact}) => ({
+  slot: {
+    flex: 1,
+    paddingHorizontal: gutter,
+    paddingVertical: isCompact ? 68 : 108,
+  },
+}));
+
+function defineClosedScenario(
+  name: string,
+  changes: Partial<FeedCard>,
+  rating: number | null = 1248,
+): Scenario {
+  return {
+    name: `closed-card/${name}`,
+    render: () => (
+      <CardSlot>
+        <ClosedCard
+          card={{...sampleCard, ...changes}}
+          rating={rating}
+          now="2027-01-09"
+          isActive
+        />
+      </CardSlot>
+    ),
+  };
+}
+
+function defineOpenedScenario(
+  name: string,
+  card: FeedCard,
+  answer: AnswerState,
+): Scenario {
+  return {
+    name: `opened-card/${name}`,
+    render: () => (
+      <CardSlot>
+        <OpenedCard
+          card={card}
+          answer={answer}
+          optionOrder={[0, 1, 2, 3]}
+          areOptionsEnabled
+          isActive
+          onChooseOption={ignoreEvent}
+          onChooseGrade={ignoreEvent}
+          onReport={ignoreEvent}
+        />
+      </CardSlot>
+    ),
+  };
+}
+
+const review = {isReview: true, lastReview: '2027-01-01'};
+
+export const scenarios: Scenario[] = [
+  defineClosedScenario(
+    'easy',
+    {
+      tier: 'easy',
+      category: 'food_and_drink',
+      topic: 'Baking',
+      artKey: 'baking',
+    },
+    null,
+  ),
+  defineClosedScenario('medium', {}),
+  defineClosedScenario('hard-review', {
+    ...review,
+    tier: 'hard',
+    category: 'life_sciences',
+    topic: 'Cell Biology',
+    artKey: 'cell-biology',
+  }),
+  defineClosedScenario('expert-unknown-art', {
+    tier: 'expert',
+    category: 'geography',
+    topic: 'World Capitals',
+    artKey: 'from-a-later-release',
+  }),
+  defineClosedScenario('legendary', {
+    tier: 'legendary',
+    category: 'physical_sciences',
+    topic: 'Astronomy',
+    artKey: 'astronomy',
+  }),
+  defineClosedScenario('longest', {...longestCard, ...review}),
+  defineOpenedScenario('open', sampleCard, {status: 'open'}),
+  defineOpenedScenario(
+    'locked',
+    {...longestCard, stem: sampleCard.stem, options: sampleCard.options},
+    {status: 'locked', chosenIndex: 1},
+  ),
+  defineOpenedScenario(
+    'correct',
+    sampleCard,
+    createRevealedAnswer(sampleResult, 1),
+  ),
+  defineOpenedScenario(
+    'wrong',
+    sampleCard,
+    createRevealedAnswer(sampleResult, 3),
+  ),
+  defineOpenedScenario('pending-offline', sampleCard, {
+    status: 'pending',
+    chosenIndex: 3,
+    isOffline: true,
+    savedCardCount: 4,
+  }),
+  defineOpenedScenario('refused', sampleCard, {
+    status: 'refused',
+    chosenIndex: 0,
+    title: 'Answered on another device',
+    reason: 'Your first answer is the one that counts.',
+  }),
+  defineOpenedScenario(
+    'long-stem',
+    {...longestCard, options: ['Attention', 'Wording', 'Order', 'Setting']},
+    {status: 'open'},
+  ),
+  defineOpenedScenario(
+    'long-explanation',
+    sampleCard,
+    createRevealedAnswer(
+      {...sampleResult, explanation: longestResult.explanation},
+      1,
+    ),
+  ),
+  defineOpenedScenario('longest-open', longestCard, {status: 'open'}),
+  defineOpenedScenario(
+    'longest-correct',
+    longestCard,
+    createRevealedAnswer(longestResult, 1),
+  ),
+  defineOpenedScenario(
+    'longest-wrong',
+    longestCard,
+    createRevealedAnswer(longestResult, 3),
+  ),
+  defineOpenedScenario('longest-stalled', longestCard, {
+    status: 'pending',
+    chosenIndex: 3,
+    isOffline: false,
+    savedCardCount: 4,
+  }),
+];
