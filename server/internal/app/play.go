@@ -1,7 +1,29 @@
 package app
 
-import "witmark/server/internal/httpapi"
+import (
+	"math/rand/v2"
+
+	"github.com/google/uuid"
+
+	"witmark/server/api"
+	"witmark/server/internal/attempt"
+	"witmark/server/internal/feed"
+	"witmark/server/internal/httpapi"
+	"witmark/server/internal/progress"
+	"witmark/server/internal/rating"
+	"witmark/server/internal/report"
+	"witmark/server/internal/review"
+	"witmark/server/internal/streak"
+)
 
 func (a *App) newPlayHandlers() httpapi.PlayHandlers {
-	return httpapi.PlayHandlers{}
+	return httpapi.PlayHandlers{
+		Feed:     &feed.Service{Pool: a.Pool, Clock: a.Clock, GenerateSeed: rand.Uint64},
+		Attempts: &attempt.Service{Pool: a.Pool, Clock: a.Clock, OnRatingChange: func(uuid.UUID, api.Category) {}},
+		Reviews:  &review.Service{Pool: a.Pool},
+		Ratings:  &rating.Service{Pool: a.Pool},
+		Progress: &progress.Service{Pool: a.Pool},
+		Streaks:  &streak.Service{Pool: a.Pool, Clock: a.Clock},
+		Reports:  &report.Service{Pool: a.Pool, Clock: a.Clock},
+	}
 }

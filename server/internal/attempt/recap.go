@@ -19,11 +19,11 @@ func (s *Service) GetRecap(ctx context.Context, userID uuid.UUID) (api.Recap, er
 	var user player.Player
 	batch := &pgx.Batch{}
 	player.QueueRead(batch, userID, &user)
-	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return api.Recap{}, fmt.Errorf("read user_id=%s: %w", userID, err)
 	}
 	// Naming every category lets attempts_first_idx find the date without a scan of the history.
-	rows, _ := s.pool.Query(ctx, `
+	rows, _ := s.Pool.Query(ctx, `
 		SELECT attempt.question_id, attempt.category, question.topic, question.art_key, attempt.correct, attempt.delta
 		FROM (
 			SELECT latest.* FROM unnest($2::text[]) AS category_name, LATERAL (
@@ -35,7 +35,7 @@ func (s *Service) GetRecap(ctx context.Context, userID uuid.UUID) (api.Recap, er
 		) AS attempt
 		JOIN questions AS question ON question.id = attempt.question_id
 		ORDER BY attempt.id`,
-		userID, category.All, calendar.ToLocalDate(s.clock.Now(), user.Zone), dailylimit.NewCardLimit)
+		userID, category.All, calendar.ToLocalDate(s.Clock.Now(), user.Zone), dailylimit.NewCardLimit)
 	attempts, err := pgx.CollectRows(rows, pgx.RowToStructByName[api.RecapAttempt])
 	if err != nil {
 		return api.Recap{}, fmt.Errorf("read recap of user_id=%s: %w", userID, err)

@@ -16,30 +16,23 @@ import (
 	"witmark/server/internal/postgres"
 )
 
-// RatingListener is called once after each attempt commits. It runs on the request's goroutine, so
-// it must hand any I/O to another one.
-type RatingListener func(userID uuid.UUID, category api.Category)
-
 // Service opens cards and rates answers.
 type Service struct {
-	pool           *pgxpool.Pool
-	clock          clock.Clock
-	onRatingChange RatingListener
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, onRatingChange RatingListener) *Service {
-	return &Service{pool: pool, clock: clock, onRatingChange: onRatingChange}
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
+	// OnRatingChange is called once after each attempt commits. It runs on the request's goroutine,
+	// so it must leave any I/O to another one.
+	OnRatingChange func(userID uuid.UUID, category api.Category)
 }
 
 // OpenCard opens an issued card. Only the first open of a new card changes anything.
 func (s *Service) OpenCard(ctx context.Context, userID uuid.UUID, questionID string, request api.OpenRequest) (api.OpenResult, error) {
 	card := cardState{userID: userID, questionID: questionID}
 	claim := timeClaim{instant: request.OpenedAt, zoneName: request.Timezone}
-	err := postgres.ReadThenWrite(ctx, s.pool,
-		func(reads *pgx.Batch) { card.queueReads(reads, claim.limitTo(s.clock.Now())) },
+	err := postgres.ReadThenWrite(ctx, s.Pool,
+		func(reads *pgx.Batch) { card.queueReads(reads, claim.limitTo(s.Clock.Now())) },
 		func(writes *pgx.Batch) error {
-			action, err := card.resolveAction(claim, s.clock.Now())
+			action, err := card.resolveAction(claim, s.Clock.Now())
 			if err != nil {
 				return err
 			}
@@ -48,7 +41,7 @@ func (s *Service) OpenCard(ctx context.Context, userID uuid.UUID, questionID str
 	if err != nil {
 		return api.OpenResult{}, fmt.Errorf("open question_id=%q: %w", questionID, err)
 	}
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	return api.OpenResult{
 		NewRemainingCount: card.usage.CountRemaining(card.player, now),
 		ResetsAt:          calendar.FindNextReset(now, card.player.Zone),
@@ -59,15 +52,15 @@ func (s *Service) OpenCard(ctx context.Context, userID uuid.UUID, questionID str
 // the original result.
 func (s *Service) CreateAttempt(ctx context.Context, userID uuid.UUID, request api.AttemptRequest) (api.AttemptResult, error) {
 	submission := newSubmission(userID, request)
-	err := postgres.ReadThenWrite(ctx, s.pool,
-		func(reads *pgx.Batch) { submission.queueReads(reads, s.clock.Now()) },
+	err := postgres.ReadThenWrite(ctx, s.Pool,
+		func(reads *pgx.Batch) { submission.queueReads(reads, s.Clock.Now()) },
 		// The clock is read again under the user's lock, so that rating times follow commit order.
-		func(writes *pgx.Batch) error { return submission.queueWrites(writes, s.clock.Now()) })
+		func(writes *pgx.Batch) error { return submission.queueWrites(writes, s.Clock.Now()) })
 	if err != nil {
 		return api.AttemptResult{}, fmt.Errorf("create attempt for question_id=%q: %w", request.QuestionID, err)
 	}
 	if !submission.isRepeat {
-		s.onRatingChange(userID, submission.outcome.category)
+		s.OnRatingChange(userID, submission.outcome.category)
 	}
 	return submission.outcome.toResult(), nil
 }

@@ -17,14 +17,10 @@ const defaultCardCount = 10
 
 // Service builds feed pages.
 type Service struct {
-	pool         *pgxpool.Pool
-	clock        clock.Clock
-	generateSeed func() uint64
-}
-
-// NewService returns a Service. Each page takes its random choices from one generateSeed call.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, generateSeed func() uint64) *Service {
-	return &Service{pool: pool, clock: clock, generateSeed: generateSeed}
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
+	// GenerateSeed is called once per page, and decides all of its random choices.
+	GenerateSeed func() uint64
 }
 
 // GetPage issues the next cards of the chain of params.Cursor, or of a new chain, in two round trips.
@@ -39,16 +35,16 @@ func (s *Service) GetPage(ctx context.Context, userID uuid.UUID, params api.GetF
 		category:  params.Category,
 		isNewOnly: params.NewOnly != nil && *params.NewOnly,
 		cursor:    cursor,
-		now:       s.clock.Now(),
-		random:    rand.New(rand.NewPCG(s.generateSeed(), 0)),
+		now:       s.Clock.Now(),
+		random:    rand.New(rand.NewPCG(s.GenerateSeed(), 0)),
 	}
 	if params.Count != nil {
 		builder.cardCount = *params.Count
 	}
-	if err := builder.readState(ctx, s.pool); err != nil {
+	if err := builder.readState(ctx, s.Pool); err != nil {
 		return api.FeedPage{}, fmt.Errorf("read feed state of user_id=%s: %w", userID, err)
 	}
-	if err := builder.issueCards(ctx, s.pool); err != nil {
+	if err := builder.issueCards(ctx, s.Pool); err != nil {
 		return api.FeedPage{}, fmt.Errorf("issue cards to user_id=%s: %w", userID, err)
 	}
 	return builder.buildPage()

@@ -1,14 +1,8 @@
 package httpapi
 
-import (
-	"context"
-	"errors"
-)
+import "context"
 
 func (h PlayHandlers) GetFeed(ctx context.Context, request GetFeedRequestObject) (GetFeedResponseObject, error) {
-	return nil, errors.ErrUnsupported
-}
-
-func (h PlayHandlers) OpenQuestion(ctx context.Context, request OpenQuestionRequestObject) (OpenQuestionResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	page, err := h.Feed.GetPage(ctx, getUserID(ctx), request.Params)
+	return GetFeed200JSONResponse(page), err
 }

@@ -1,14 +1,13 @@
 package httpapi
 
-import (
-	"context"
-	"errors"
-)
+import "context"
 
 func (h PlayHandlers) GetProgressReport(ctx context.Context, request GetProgressReportRequestObject) (GetProgressReportResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	report, err := h.Progress.GetReport(ctx, getUserID(ctx), request.Category, request.Params.Since.Time)
+	return GetProgressReport200JSONResponse(report), err
 }
 
 func (h PlayHandlers) ListTopicAccuracy(ctx context.Context, request ListTopicAccuracyRequestObject) (ListTopicAccuracyResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	topics, err := h.Progress.ListTopicAccuracy(ctx, getUserID(ctx), request.Category)
+	return ListTopicAccuracy200JSONResponse(topics), err
 }

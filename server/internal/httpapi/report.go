@@ -1,10 +1,7 @@
 package httpapi
 
-import (
-	"context"
-	"errors"
-)
+import "context"
 
 func (h PlayHandlers) ReportQuestion(ctx context.Context, request ReportQuestionRequestObject) (ReportQuestionResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	return ReportQuestion204Response{}, h.Reports.SubmitReport(ctx, getUserID(ctx), request.QuestionID, *request.Body)
 }

@@ -1,10 +1,8 @@
 package httpapi
 
-import (
-	"context"
-	"errors"
-)
+import "context"
 
 func (h PlayHandlers) GradeReview(ctx context.Context, request GradeReviewRequestObject) (GradeReviewResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	card, err := h.Reviews.ReplaceGrade(ctx, getUserID(ctx), request.QuestionID, *request.Body)
+	return GradeReview200JSONResponse(card), err
 }

@@ -1,10 +1,8 @@
 package httpapi
 
-import (
-	"context"
-	"errors"
-)
+import "context"
 
-func (h PlayHandlers) GetStreak(ctx context.Context, request GetStreakRequestObject) (GetStreakResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (h PlayHandlers) GetStreak(ctx context.Context, _ GetStreakRequestObject) (GetStreakResponseObject, error) {
+	streak, err := h.Streaks.GetStreak(ctx, getUserID(ctx))
+	return GetStreak200JSONResponse(streak), err
 }

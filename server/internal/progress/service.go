@@ -23,12 +23,7 @@ const latestFirstAttemptsSQL = `user_id = $1 AND category = $2 AND NOT is_review
 
 // Service reports progress.
 type Service struct {
-	pool *pgxpool.Pool
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool) *Service {
-	return &Service{pool: pool}
+	Pool *pgxpool.Pool
 }
 
 // GetReport compares the latest first attempts before the local date since with the latest ones on
@@ -41,7 +36,7 @@ func (s *Service) GetReport(ctx context.Context, userID uuid.UUID, category api.
 		Query(postgres.CollectInto(&before))
 	batch.Queue(`SELECT question_rating, correct FROM attempts WHERE local_date >= $3 AND `+latestFirstAttemptsSQL, userID, category, since).
 		Query(postgres.CollectInto(&after))
-	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return api.ProgressReport{}, fmt.Errorf("read first attempts of category=%s: %w", category, err)
 	}
 	return comparePeriods(before, after), nil
@@ -60,7 +55,7 @@ func (s *Service) ListTopicAccuracy(ctx context.Context, userID uuid.UUID, categ
 		ORDER BY avg(attempt.correct::integer), answered DESC, topic`,
 		userID, category,
 	).Query(postgres.CollectWith(&list.Topics, pgx.RowToStructByName[api.TopicAccuracy]))
-	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return api.TopicAccuracyList{}, fmt.Errorf("read topic accuracy of category=%s: %w", category, err)
 	}
 	return list, nil

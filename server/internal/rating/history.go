@@ -25,7 +25,7 @@ func (s *Service) GetHistory(ctx context.Context, userID uuid.UUID, category api
 	player.QueueExistenceCheck(batch, userID)
 	queueReadPoints(batch, userID, category, &history.Points)
 	queueReadRecentAttempts(batch, userID, category, &history.RecentAttempts)
-	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return api.RatingHistory{}, fmt.Errorf("read history of category=%s: %w", category, err)
 	}
 	return history, nil

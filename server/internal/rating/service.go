@@ -16,12 +16,7 @@ import (
 
 // Service reports ratings and their history.
 type Service struct {
-	pool *pgxpool.Pool
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool) *Service {
-	return &Service{pool: pool}
+	Pool *pgxpool.Pool
 }
 
 // ListRatings returns the user's rating in each of the 22 categories.
@@ -30,7 +25,7 @@ func (s *Service) ListRatings(ctx context.Context, userID uuid.UUID) (api.Rating
 	batch := &pgx.Batch{}
 	player.QueueExistenceCheck(batch, userID)
 	QueueRead(batch, userID, &ratings)
-	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return api.RatingList{}, fmt.Errorf("read ratings of user_id=%s: %w", userID, err)
 	}
 	rows := make([]api.CategoryRating, len(category.All))

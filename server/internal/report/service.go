@@ -17,13 +17,8 @@ import (
 
 // Service records reports.
 type Service struct {
-	pool  *pgxpool.Pool
-	clock clock.Clock
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
-	return &Service{pool: pool, clock: clock}
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
 }
 
 // SubmitReport records a report of a question that the user has answered, once per user and question.
@@ -32,10 +27,10 @@ func (s *Service) SubmitReport(ctx context.Context, userID uuid.UUID, questionID
 	if request.Note != nil {
 		note = strings.TrimSpace(*request.Note)
 	}
-	result, err := s.pool.Exec(ctx, `
+	result, err := s.Pool.Exec(ctx, `
 		INSERT INTO question_reports (user_id, question_id, reason, note, created_at)
 		SELECT user_id, question_id, $3, $4, $5 FROM review_cards WHERE user_id = $1 AND question_id = $2`,
-		userID, questionID, request.Reason, note, s.clock.Now())
+		userID, questionID, request.Reason, note, s.Clock.Now())
 	switch {
 	case postgres.IsUniqueViolation(err, "question_reports_user_id_question_id_key"):
 		return apperror.New(api.ErrorCodeAlreadyReported, "the user has already reported questionId=%q", questionID)

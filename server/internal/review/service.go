@@ -18,12 +18,7 @@ import (
 
 // Service replaces grades.
 type Service struct {
-	pool *pgxpool.Pool
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool) *Service {
-	return &Service{pool: pool}
+	Pool *pgxpool.Pool
 }
 
 // ReplaceGrade recomputes the schedule from the state before the user's latest attempt on the
@@ -31,7 +26,7 @@ func NewService(pool *pgxpool.Pool) *Service {
 func (s *Service) ReplaceGrade(ctx context.Context, userID uuid.UUID, questionID string, request api.GradeRequest) (api.ReviewCard, error) {
 	var latest Review
 	var card fsrs.Card
-	err := postgres.ReadThenWrite(ctx, s.pool,
+	err := postgres.ReadThenWrite(ctx, s.Pool,
 		func(reads *pgx.Batch) {
 			player.QueueLock(reads, userID, &player.Player{})
 			queueReadLatest(reads, userID, questionID, &latest)

@@ -19,18 +19,13 @@ const calendarDayCount = 12 * 7
 
 // Service reports streaks.
 type Service struct {
-	pool  *pgxpool.Pool
-	clock clock.Clock
-}
-
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
-	return &Service{pool: pool, clock: clock}
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
 }
 
 // GetStreak returns the user's streak and the completed dates of the last 12 weeks.
 func (s *Service) GetStreak(ctx context.Context, userID uuid.UUID) (api.Streak, error) {
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	var user player.Player
 	var days []Day
 	var longestDays int
@@ -39,7 +34,7 @@ func (s *Service) GetStreak(ctx context.Context, userID uuid.UUID) (api.Streak, 
 	QueueRead(batch, userID, now.AddDate(0, 0, -calendarDayCount), &days)
 	batch.Queue(`SELECT streak_days FROM completed_dates WHERE user_id = $1 ORDER BY streak_days DESC LIMIT 1`, userID).
 		QueryRow(postgres.ScanIfPresent(&longestDays))
-	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return api.Streak{}, fmt.Errorf("read streak of user_id=%s: %w", userID, err)
 	}
 	return buildStreak(days, newDay(now, user.Zone), longestDays), nil
