@@ -1,0 +1,39 @@
+import {launchImageLibrary} from 'react-native-image-picker';
+import {imagePicker} from './imagePicker';
+
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+
+test('resolves the picked image’s bytes and media type', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{uri: 'data:image/png;base64,AQID', type: 'image/png'}],
+  });
+
+  const image = await imagePicker.pickImage();
+
+  expect([image?.content.size, image?.mediaType]).toEqual([3, 'image/png']);
+});
+
+test('resolves null when the user cancels', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({didCancel: true});
+
+  expect(await imagePicker.pickImage()).toBeNull();
+});
+
+test('requests a downscaled, re-encoded photo', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({didCancel: true});
+
+  await imagePicker.pickImage();
+
+  expect(launchImageLibrary).toHaveBeenLastCalledWith({
+    mediaType: 'photo',
+    maxWidth: 1024,
+    maxHeight: 1024,
+    quality: 0.9,
+  });
+});
+
+test('rejects when the library resolves an error code', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({errorCode: 'permission'});
+
+  await expect(imagePicker.pickImage()).rejects.toThrow('errorCode=permission');
+});
