@@ -1,11 +1,13 @@
 /**
- * `npm run art` renders every generated asset.
+ * `npm run art` renders every generated image.
  * `npm run art -- ART_KEY...` renders only those topics.
  */
 import {writeFeedScenes} from './feedScenes';
+import {writeIcons} from './icons';
 import type {Scene} from './scene/types';
 import {writeSprites} from './sprites';
-import {readTopicScenes, writeTopicImage, writeTopicIndex} from './topics';
+import {writeTopicImage, writeTopicIndex} from './topics';
+import {readTopicScenes} from './topicTable';
 
 function findScene(scenes: Scene[], artKey: string): Scene {
   const scene = scenes.find(candidate => candidate.artKey === artKey);
@@ -27,6 +29,7 @@ async function main(artKeys: string[]): Promise<void> {
   if (artKeys.length > 0) {
     await writeTopicImages(artKeys.map(artKey => findScene(scenes, artKey)));
   } else {
+    await writeIcons();
     await writeSprites();
     await writeFeedScenes();
     await writeTopicImages(scenes);

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
+import type {CategoryPalette} from '../../../src/shared/theme/categoryPalettes';
 import {rasterizeEmoji} from '../emoji';
 import {PRIMARY_SLOT} from './geometry';
-import type {Palette, SpriteSlot, SpriteSpec} from './types';
+import type {SpriteSlot, SpriteSpec} from './types';
 
 const FLIP_SUFFIX = ':flip';
 
@@ -11,7 +12,7 @@ interface PositionedSprite {
 }
 
 /** Defines the filters that the other functions of this module refer to. */
-export function defineObjectFilters({base, dark}: Palette): string {
+export function defineObjectFilters({base, dark}: CategoryPalette): string {
   return `
     <filter id="floor-shadow" x="-50%" y="-300%" width="200%" height="700%">
       <feFlood flood-color="${dark}"/>

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {categoryPalettes} from '../../../src/shared/theme/categoryPalettes';
-import {CATEGORY_STYLES} from './categoryStyles';
+import {CATEGORY_PATTERNS} from './categoryPatterns';
 import {HEIGHT, LAYOUTS, WIDTH} from './geometry';
 import {
   defineObjectFilters,
@@ -23,8 +23,7 @@ import type {Scene} from './types';
 
 /** Returns the SVG markup of each layer, from back to front. */
 function drawLayers(scene: Scene): Promise<string[]> {
-  const {highlight, pattern} = CATEGORY_STYLES[scene.category];
-  const palette = {...categoryPalettes[scene.category], highlight};
+  const palette = categoryPalettes[scene.category];
   const layout = LAYOUTS[scene.layoutIndex];
   if (!layout) {
     throw new Error(
@@ -34,9 +33,9 @@ function drawLayers(scene: Scene): Promise<string[]> {
   return Promise.all([
     defineObjectFilters(palette),
     drawBackdrop(palette),
-    drawPattern(pattern),
+    drawPattern(CATEGORY_PATTERNS[scene.category]),
     scene.hasDarkDisc ? drawDarkDisc(palette) : drawLightDisc(palette),
-    drawParticles(scene.artKey, highlight),
+    drawParticles(scene.artKey, palette.highlight),
     drawFloor(palette),
     drawBackgroundSprite(scene.backgroundSprites[0], layout.backgroundSlots[0]),
     drawBackgroundSprite(scene.backgroundSprites[1], layout.backgroundSlots[1]),

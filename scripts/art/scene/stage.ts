@@ -1,12 +1,17 @@
+import type {CategoryPalette} from '../../../src/shared/theme/categoryPalettes';
 import {mixColors} from '../../../src/shared/theme/colorMath';
 import {CENTER_X, DISC_Y, HEIGHT, PEDESTAL_Y, WIDTH} from './geometry';
-import type {Palette} from './types';
 
 const DISC_CENTER = `cx="${CENTER_X}" cy="${DISC_Y}"`;
 const HORIZON_PATH = `M0 830Q${CENTER_X} 750 ${WIDTH} 830`;
 const FADE_HEIGHT = 180;
 
-export function drawBackdrop({base, light, dark, highlight}: Palette): string {
+export function drawBackdrop({
+  base,
+  light,
+  dark,
+  highlight,
+}: CategoryPalette): string {
   return `
     <radialGradient id="backdrop" gradientUnits="userSpaceOnUse" cx="${CENTER_X}" cy="520" r="820">
       <stop stop-color="${highlight}"/>
@@ -17,7 +22,7 @@ export function drawBackdrop({base, light, dark, highlight}: Palette): string {
     <rect width="${WIDTH}" height="${HEIGHT}" fill="url(#backdrop)"/>`;
 }
 
-export function drawLightDisc({highlight}: Palette): string {
+export function drawLightDisc({highlight}: CategoryPalette): string {
   return `
     <linearGradient id="disc" x2="0" y2="1">
       <stop stop-color="${highlight}" stop-opacity=".62"/>
@@ -26,7 +31,7 @@ export function drawLightDisc({highlight}: Palette): string {
     <circle ${DISC_CENTER} r="330" fill="url(#disc)"/>`;
 }
 
-export function drawDarkDisc({base, dark, highlight}: Palette): string {
+export function drawDarkDisc({base, dark, highlight}: CategoryPalette): string {
   return `
     <filter id="disc-glow" x="-20%" y="-20%" width="140%" height="140%">
       <feGaussianBlur stdDeviation="26"/>
@@ -35,7 +40,7 @@ export function drawDarkDisc({base, dark, highlight}: Palette): string {
     <circle ${DISC_CENTER} r="340" fill="${mixColors(dark, base, 0.12)}" stroke="${highlight}" stroke-width="5"/>`;
 }
 
-export function drawFloor({base, light, dark}: Palette): string {
+export function drawFloor({base, light, dark}: CategoryPalette): string {
   return `
     <linearGradient id="floor" gradientUnits="userSpaceOnUse" x2="0" y1="790" y2="1130">
       <stop stop-color="${mixColors(base, dark, 0.2)}"/>
@@ -49,7 +54,12 @@ export function drawFloor({base, light, dark}: Palette): string {
     </g>`;
 }
 
-export function drawPedestal({base, light, dark, highlight}: Palette): string {
+export function drawPedestal({
+  base,
+  light,
+  dark,
+  highlight,
+}: CategoryPalette): string {
   return `
     <linearGradient id="pedestal-side">
       <stop stop-color="${mixColors(base, dark, 0.6)}"/>
@@ -67,7 +77,7 @@ export function drawPedestal({base, light, dark, highlight}: Palette): string {
 }
 
 /** Ends the image in `dark`, so that it joins a card of any height. */
-export function drawBottomFade({dark}: Palette): string {
+export function drawBottomFade({dark}: CategoryPalette): string {
   return `
     <linearGradient id="fade" x2="0" y2="1">
       <stop stop-color="${dark}" stop-opacity="0"/>

@@ -1,9 +1,4 @@
 import type {Category} from '../../../src/shared/api/schema.gen';
-import type {CategoryPalette} from '../../../src/shared/theme/categoryPalettes';
-
-export interface Palette extends CategoryPalette {
-  highlight: string;
-}
 
 /** A Fluent Emoji name, with the suffix `:flip` to mirror it. */
 export type SpriteSpec = string;
