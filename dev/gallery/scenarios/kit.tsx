@@ -149,6 +149,7 @@ export const scenarios: Scenario[] = [
     name: 'kit/stage',
     render: () => (
       <Screen background="stage">
+        <Rays />
         <NavBar
           leading="close"
           title="Tuesday Quiz Club"
@@ -158,7 +159,6 @@ export const scenarios: Scenario[] = [
         />
         <Showcase>
           <ShowcaseRow>
-            <Rays />
             <Confetti />
             <PopIn>
               <TierEmblem tier="hard" size={200} />

@@ -112,7 +112,7 @@ const useStyleSheet = defineStyles(
     },
     content: {paddingVertical: spacing.xs},
     regular: {paddingHorizontal: formGutter},
-    narrow: {paddingHorizontal: formGutter - spacing.md},
+    narrow: {paddingHorizontal: isCompact ? spacing.sm : spacing.md},
     footer: {
       gap: isCompact ? spacing.sm : spacing.md,
       paddingHorizontal: formGutter,

@@ -74,6 +74,11 @@ export function useSheetMotion({
       dragOffset.set(Math.max(0, event.translationY));
     },
     onDeactivate: event => {
+      // The drag becomes progress, so closing continues from this position. If
+      // the owner keeps the sheet open, this spring returns it.
+      progress.set(1 - dragOffset.get() / sheetHeight.get());
+      dragOffset.set(0);
+      progress.set(withSpring(1, motion.springs.sheet));
       if (
         !event.canceled &&
         (event.translationY > DISMISS_DISTANCE ||
@@ -81,11 +86,6 @@ export function useSheetMotion({
       ) {
         scheduleOnRN(onDismiss);
       }
-      // The drag becomes progress, so closing continues from this position. If
-      // the owner keeps the sheet open, this spring returns it.
-      progress.set(1 - dragOffset.get() / sheetHeight.get());
-      dragOffset.set(0);
-      progress.set(withSpring(1, motion.springs.sheet));
     },
   });
 

@@ -91,7 +91,7 @@ const useStyleSheet = defineStyles(({isCompact, sizes, spacing}) => ({
     paddingHorizontal: isCompact ? spacing.lg : 30,
     paddingBottom: isCompact ? spacing.md : spacing.xxl,
   },
-  fade: {top: -28, bottom: undefined, height: 29},
+  fade: {top: -28, height: 29},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

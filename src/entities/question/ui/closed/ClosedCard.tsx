@@ -95,7 +95,7 @@ export function ClosedCard({
 }
 
 const useStyleSheet = defineStyles(({isCompact, radii}) => ({
-  card: {flex: 1, borderRadius: radii.sheet, userSelect: 'none'},
+  card: {flex: 1, borderRadius: radii.sheet},
   frame: {flex: 1},
   // Art that fits starts at the top; taller art is cropped at both ends.
   artArea: {flex: 1, justifyContent: 'center'},

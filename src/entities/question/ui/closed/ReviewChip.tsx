@@ -29,6 +29,7 @@ export function ReviewChip({lastReview, now}: ReviewChipProps): ReactElement {
 
 const styles = StyleSheet.create({
   chip: {
+    zIndex: 1,
     minHeight: 28,
     maxWidth: '100%',
     marginBottom: spacing.md,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {FeedCard} from '../../../../shared/api';
 import {categoryPalettes, createFade, spacing} from '../../../../shared/theme';
 import {Entrance, Icon, LinearFill, Text} from '../../../../shared/ui';
@@ -12,9 +12,13 @@ interface ArtBannerProps {
   isAnimated: boolean;
 }
 
+const TITLES_WIDTH = 146;
+const MAX_LARGE_TOPIC_LENGTH = 12;
+
 /** The top of an open question. It takes the height that the options leave. */
 export function ArtBanner({card, isAnimated}: ArtBannerProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {light, dark} = categoryPalettes[card.category];
   return (
     <View style={[styles.banner, {backgroundColor: dark}]}>
@@ -30,7 +34,7 @@ export function ArtBanner({card, isAnimated}: ArtBannerProps): ReactElement {
         angle={55}
       />
       <TierBadge tier={card.tier} />
-      <View style={styles.titles}>
+      <View style={[styles.titles, {width: TITLES_WIDTH * fontScale}]}>
         <View style={styles.category}>
           <Icon name={categoryIcons[card.category]} size={15} tint={light} />
           <Text variant="overline" tint={light} style={styles.categoryName}>
@@ -38,10 +42,13 @@ export function ArtBanner({card, isAnimated}: ArtBannerProps): ReactElement {
           </Text>
         </View>
         <Text
-          variant="heading"
+          variant={
+            card.topic.length > MAX_LARGE_TOPIC_LENGTH
+              ? 'subheading'
+              : 'heading'
+          }
           font="displayExtraBold"
-          color="onStage"
-          style={styles.topic}>
+          color="onStage">
           {card.topic}
         </Text>
       </View>
@@ -61,8 +68,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   art: {transformOrigin: 'right top'},
-  titles: {width: '54%', gap: spacing.xs},
+  titles: {maxWidth: '100%', gap: spacing.xs},
   category: {flexDirection: 'row', gap: spacing.xs},
   categoryName: {flexShrink: 1},
-  topic: {lineHeight: 25},
 });

@@ -11,7 +11,7 @@ import {
   withOpacity,
 } from '../../../../shared/theme';
 import {LinearFill, Text} from '../../../../shared/ui';
-import {TierBadge} from '../../../rating';
+import {TierBadge, TierEmblem} from '../../../rating';
 import {TopicThumbnail} from '../art/TopicThumbnail';
 
 interface CardHeaderProps {
@@ -19,12 +19,20 @@ interface CardHeaderProps {
   isCollapsed: boolean;
 }
 
+// Beside the tier's name, longer text would wrap.
+const MAX_SHORT_CATEGORY_LENGTH = 24;
+const MAX_SHORT_TOPIC_LENGTH = 16;
+
 /** Replaces the art banner after an answer, and when the question needs its space. */
 export function CardHeader({card, isCollapsed}: CardHeaderProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
   const isCompact = useIsCompact();
   const {base, light, dark} = categoryPalettes[card.category];
+  const categoryName = t(`categories.${card.category}`);
+  const hasLongTitles =
+    categoryName.length > MAX_SHORT_CATEGORY_LENGTH ||
+    card.topic.length > MAX_SHORT_TOPIC_LENGTH;
   return (
     <View style={[styles.header, isCollapsed && styles.collapsedHeader]}>
       <LinearFill
@@ -44,7 +52,7 @@ export function CardHeader({card, isCollapsed}: CardHeaderProps): ReactElement {
           font="bold"
           tint={light}
           maxFontSizeMultiplier={maxFontScales.large}>
-          {t(`categories.${card.category}`)}
+          {categoryName}
         </Text>
         <Text
           variant={isCompact ? 'strong' : 'subheading'}
@@ -54,7 +62,13 @@ export function CardHeader({card, isCollapsed}: CardHeaderProps): ReactElement {
           {card.topic}
         </Text>
       </View>
-      <TierBadge tier={card.tier} />
+      {hasLongTitles ? (
+        <View accessible role="img" aria-label={t(`tiers.${card.tier}`)}>
+          <TierEmblem tier={card.tier} size={30} />
+        </View>
+      ) : (
+        <TierBadge tier={card.tier} />
+      )}
     </View>
   );
 }

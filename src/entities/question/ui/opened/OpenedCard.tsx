@@ -15,6 +15,7 @@ import {CardHeader} from './CardHeader';
 import {OpenQuestion} from './OpenQuestion';
 import {PendingPanel} from './PendingPanel';
 import {PinnedResult, ResultPanel} from './ResultPanel';
+import {ScrollHint} from './ScrollHint';
 import {UnratedPanel} from './UnratedPanel';
 import {useAnswerFeedback} from './useAnswerFeedback';
 import {useCardLayout} from './useCardLayout';
@@ -102,6 +103,7 @@ export function OpenedCard({
             )}
           </View>
         </ScrollContainer>
+        {!isAnswered && layout.isScrolling && <ScrollHint />}
         {answer.status === 'revealed' && layout.isScrolling && (
           <PinnedResult answer={answer} {...resultProps} />
         )}

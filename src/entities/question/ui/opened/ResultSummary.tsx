@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AttemptResult} from '../../../../shared/api';
 import {formatDelta} from '../../../../shared/format';
-import {maxFontScales, spacing} from '../../../../shared/theme';
+import {maxFontScales, spacing, useIsCompact} from '../../../../shared/theme';
 import {AnimatedNumber, Entrance, Text} from '../../../../shared/ui';
 import {
   describeRating,
@@ -26,6 +26,7 @@ export function ResultSummary({
 }: ResultSummaryProps): ReactElement {
   const {t} = useTranslation();
   const {category, correct, delta, ratingAfter} = result;
+  const fullDeltaVariant = useIsCompact() ? 'display' : 'displayLarge';
   const accentColor = correct ? 'white' : 'danger';
   return (
     <View
@@ -34,7 +35,7 @@ export function ResultSummary({
       style={styles.summary}>
       <Entrance fromScale={0.6} spring="reveal" isAnimated={isAnimated}>
         <Text
-          variant={isCondensed ? 'title' : 'displayLarge'}
+          variant={isCondensed ? 'title' : fullDeltaVariant}
           color={accentColor}
           style={styles.delta}>
           {formatDelta(delta)}

@@ -9,6 +9,7 @@ export const question = {
   reviewLastSeen_other: 'Review · last seen {{count}} days ago',
   optionLetters: 'ABCD',
   oneGuess: 'One guess. Your tap locks it in.',
+  scrollHint: 'Scroll to see all four options',
   checking: 'Locked in. Checking…',
   yourPick: 'Your pick',
   correctAnswer: 'Correct answer',

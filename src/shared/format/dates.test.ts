@@ -1,0 +1,23 @@
+import {createI18n} from '../i18n';
+import {countCalendarDays, formatRelativeDate, formatTime} from './dates';
+
+const {t} = createI18n();
+
+test('two minutes across midnight are one calendar day', () => {
+  expect(
+    countCalendarDays('2027-01-07T23:59:00Z', '2027-01-08T00:01:00Z'),
+  ).toBe(1);
+});
+
+test.each([
+  ['2027-01-08T00:00:00Z', 'Today'],
+  ['2027-01-07T23:59:00Z', 'Yesterday'],
+  ['2027-01-05', 'Jan 5'],
+  ['2026-12-30', 'Dec 30, 2026'],
+])('on January 8, 2027, %s reads "%s"', (date, expected) => {
+  expect(formatRelativeDate(t, date, '2027-01-08T09:00:00Z')).toBe(expected);
+});
+
+test('midnight reads 12:00 AM', () => {
+  expect(formatTime('2027-01-08T00:00:00Z')).toBe('12:00 AM');
+});
