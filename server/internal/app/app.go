@@ -13,6 +13,7 @@ import (
 
 	"witmark/server/internal/auth"
 	"witmark/server/internal/clock"
+	"witmark/server/internal/guild"
 	"witmark/server/internal/httpapi"
 	"witmark/server/internal/jobs"
 	"witmark/server/internal/membership"
@@ -35,6 +36,7 @@ type App struct {
 	Config  Config
 	Pool    *pgxpool.Pool
 	Tokens  *auth.TokenIssuer
+	Guilds  *guild.Service
 	Handler http.Handler
 	Jobs    []jobs.Job
 

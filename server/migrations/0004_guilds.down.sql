@@ -1,0 +1,2 @@
+DROP VIEW guild_ranks;
+DROP TABLE rank_snapshots, guild_removals, guild_members, guilds;
