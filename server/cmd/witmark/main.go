@@ -25,6 +25,6 @@ func newRootCommand() *cobra.Command {
 		Short:        "The Witmark server. It is configured by environment variables; see docs/deployment.md.",
 		SilenceUsage: true,
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newQuestionsCommand())
 	return root
 }
