@@ -11,6 +11,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	"witmark/server/dev/seed"
 	"witmark/server/dev/standin"
 	"witmark/server/internal/app"
 )
@@ -60,6 +61,9 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer server.Close()
+	if err := seed.Run(ctx, server.Pool, clock.Now()); err != nil {
+		return err
+	}
 	server.Handler = addDevRoutes(server.Handler, devRoutes{clock: clock, standIns: standIns})
 	return server.Run(ctx, listener)
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 
 	"witmark/server/api"
+	"witmark/server/dev/seed"
 	"witmark/server/dev/standin"
 )
 
@@ -76,7 +77,7 @@ func (r devRoutes) setClock(c *gin.Context) {
 }
 
 func (r devRoutes) listLogins(c *gin.Context) {
-	c.JSON(http.StatusOK, gin.H{"logins": []any{}})
+	c.JSON(http.StatusOK, gin.H{"logins": seed.Logins})
 }
 
 func (r devRoutes) createReceipt(c *gin.Context) {

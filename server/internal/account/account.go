@@ -17,6 +17,7 @@ import (
 	"witmark/server/internal/clock"
 	"witmark/server/internal/jobs"
 	"witmark/server/internal/names"
+	"witmark/server/internal/player"
 	"witmark/server/internal/postgres"
 	"witmark/server/internal/rating"
 )
@@ -64,7 +65,7 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, erro
 		Level:               rating.ComputeLevel(user.Answered),
 		Answered:            user.Answered,
 		AnswersToNextLevel:  api.ToNullable(rating.CountAnswersToNextLevel(user.Answered)),
-		IsMember:            user.MembershipExpiresAt != nil && user.MembershipExpiresAt.After(s.Clock.Now()),
+		IsMember:            player.Player{MembershipExpiresAt: user.MembershipExpiresAt}.IsMemberAt(s.Clock.Now()),
 		MemberNumber:        api.ToNullable(user.MemberNumber),
 		MembershipExpiresAt: api.ToNullable(user.MembershipExpiresAt),
 	}, nil
