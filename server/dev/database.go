@@ -10,8 +10,10 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"witmark/server/dev/seed"
 	"witmark/server/internal/app"
 	"witmark/server/internal/postgres"
+	"witmark/server/internal/question/importer"
 )
 
 // prepareDatabase creates the database if it is missing, and migrates it.
@@ -50,4 +52,12 @@ func createDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, err
 		return nil, fmt.Errorf("create database=%s: %w", databaseName, err)
 	}
 	return postgres.Connect(ctx, databaseURL)
+}
+
+// seedDatabase adds the questions and the test logins that the database lacks.
+func seedDatabase(ctx context.Context, server *app.App) error {
+	if _, err := importer.ImportBank(ctx, server.Pool, importer.Options{}); err != nil {
+		return fmt.Errorf("import the question bank: %w", err)
+	}
+	return seed.Run(ctx, server.Pool, server.Clock.Now())
 }

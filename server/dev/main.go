@@ -11,7 +11,6 @@ import (
 	"os/signal"
 	"syscall"
 
-	"witmark/server/dev/seed"
 	"witmark/server/dev/standin"
 	"witmark/server/internal/app"
 )
@@ -61,7 +60,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer server.Close()
-	if err := seed.Run(ctx, server.Pool, clock.Now()); err != nil {
+	if err := seedDatabase(ctx, server); err != nil {
 		return err
 	}
 	server.Handler = addDevRoutes(server.Handler, devRoutes{clock: clock, standIns: standIns})

@@ -15,6 +15,7 @@ import (
 	"witmark/server/internal/apperror"
 	"witmark/server/internal/calendar"
 	"witmark/server/internal/clock"
+	"witmark/server/internal/guild"
 	"witmark/server/internal/jobs"
 	"witmark/server/internal/names"
 	"witmark/server/internal/player"
@@ -24,9 +25,10 @@ import (
 
 // Service holds the dependencies of the account operations.
 type Service struct {
-	Pool  *pgxpool.Pool
-	Clock clock.Clock
-	Jobs  *jobs.Queue
+	Pool     *pgxpool.Pool
+	Clock    clock.Clock
+	Jobs     *jobs.Queue
+	Notifier *guild.Notifier
 }
 
 type userRow struct {

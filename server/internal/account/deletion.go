@@ -9,6 +9,7 @@ import (
 
 	"witmark/server/internal/auth"
 	"witmark/server/internal/dataexport"
+	"witmark/server/internal/guild"
 	"witmark/server/internal/objectstore"
 	"witmark/server/internal/photo"
 	"witmark/server/internal/postgres"
@@ -17,11 +18,15 @@ import (
 // DeleteUser deletes every row of userID in one transaction. The transaction also schedules the
 // deletion of the user's files and the revocation of their Apple tokens, so it needs only PostgreSQL.
 func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
-	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
+	var guildIDs []uuid.UUID
+	err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) (err error) {
 		if err := postgres.LockUser(ctx, tx, userID); err != nil {
 			return err
 		}
 		if err := s.scheduleExternalCleanup(ctx, tx, userID); err != nil {
+			return err
+		}
+		if guildIDs, err = guild.LeaveAllGuilds(ctx, tx, userID); err != nil {
 			return err
 		}
 		return deleteRows(ctx, tx, userID)
@@ -29,6 +34,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
+	s.Notifier.NotifyGuildChange(guildIDs...)
 	s.Jobs.TryEnqueue(ctx, objectstore.DeletionJobName, auth.AppleRevocationJobName)
 	return nil
 }

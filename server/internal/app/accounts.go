@@ -48,9 +48,10 @@ func (a *App) newAccountHandlers() (httpapi.AccountHandlers, error) {
 		jobs.Job{Name: objectstore.DeletionJobName, Schedule: "@every 5m", Run: deleteDueObjects},
 	)
 	return httpapi.AccountHandlers{
-		Accounts:   &account.Service{Pool: a.Pool, Clock: a.Clock, Jobs: a.queue},
+		Accounts:   &account.Service{Pool: a.Pool, Clock: a.Clock, Jobs: a.queue, Notifier: a.Guilds.Notifier},
 		Membership: &membership.Service{Pool: a.Pool, Clock: a.Clock, Verifier: a.ReceiptVerifier},
 		Photos:     &photo.Service{Pool: a.Pool, Clock: a.Clock, Store: store, Jobs: a.queue, Limiter: a.limiter},
 		Exports:    exports,
+		Notifier:   a.Guilds.Notifier,
 	}, nil
 }

@@ -27,6 +27,11 @@ var sections = []struct{ tableName, query string }{
 	{"daily_usage", `SELECT * FROM daily_usage WHERE user_id = $1 ORDER BY local_date`},
 	{"completed_dates", `SELECT * FROM completed_dates WHERE user_id = $1 ORDER BY local_date`},
 	{"question_reports", `SELECT * FROM question_reports WHERE user_id = $1 ORDER BY created_at`},
+	{"guild_members", `
+		SELECT guild_id, name, joined_at FROM guild_members JOIN guilds ON id = guild_id
+		WHERE user_id = $1 ORDER BY join_number`},
+	{"guild_removals", `SELECT guild_id FROM guild_removals WHERE user_id = $1`},
+	{"rank_snapshots", `SELECT guild_id, rank_by_category FROM rank_snapshots WHERE user_id = $1`},
 }
 
 // readDocument returns a JSON object with one array of rows per section. It uses one statement, so

@@ -5,6 +5,7 @@ import (
 
 	"witmark/server/internal/account"
 	"witmark/server/internal/dataexport"
+	"witmark/server/internal/guild"
 	"witmark/server/internal/membership"
 	"witmark/server/internal/photo"
 )
@@ -15,6 +16,7 @@ type AccountHandlers struct {
 	Membership *membership.Service
 	Photos     *photo.Service
 	Exports    *dataexport.Service
+	Notifier   *guild.Notifier
 }
 
 func (h AccountHandlers) GetCurrentUser(ctx context.Context, _ GetCurrentUserRequestObject) (GetCurrentUserResponseObject, error) {
@@ -38,7 +40,7 @@ func (h AccountHandlers) SetDisplayName(ctx context.Context, request SetDisplayN
 	if err := h.Accounts.SetDisplayName(ctx, getUserID(ctx), request.Body.DisplayName); err != nil {
 		return nil, err
 	}
-	user, err := h.readCurrentUser(ctx)
+	user, err := h.publishProfileChange(ctx)
 	return SetDisplayName200JSONResponse{user}, err
 }
 
@@ -50,8 +52,15 @@ func (h AccountHandlers) SetEntitlement(ctx context.Context, request SetEntitlem
 	if err := h.Membership.RecordReceipt(ctx, getUserID(ctx), request.Body.Receipt); err != nil {
 		return nil, err
 	}
-	user, err := h.readCurrentUser(ctx)
+	user, err := h.publishProfileChange(ctx)
 	return SetEntitlement200JSONResponse{user}, err
+}
+
+// publishProfileChange follows a change of what guilds show of a user: the display name, the photo or
+// the member badge. It returns the changed user.
+func (h AccountHandlers) publishProfileChange(ctx context.Context) (CurrentUserJSONResponse, error) {
+	h.Notifier.NotifyProfileChange(ctx, getUserID(ctx))
+	return h.readCurrentUser(ctx)
 }
 
 func (h AccountHandlers) readCurrentUser(ctx context.Context) (CurrentUserJSONResponse, error) {

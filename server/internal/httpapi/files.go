@@ -15,7 +15,7 @@ func (h AccountHandlers) SetPhoto(ctx context.Context, request SetPhotoRequestOb
 	if err := h.Photos.SetPhoto(ctx, getUserID(ctx), upload); err != nil {
 		return nil, err
 	}
-	user, err := h.readCurrentUser(ctx)
+	user, err := h.publishProfileChange(ctx)
 	return SetPhoto200JSONResponse{user}, err
 }
 
@@ -23,7 +23,7 @@ func (h AccountHandlers) DeletePhoto(ctx context.Context, _ DeletePhotoRequestOb
 	if err := h.Photos.DeletePhoto(ctx, getUserID(ctx)); err != nil {
 		return nil, err
 	}
-	user, err := h.readCurrentUser(ctx)
+	user, err := h.publishProfileChange(ctx)
 	return DeletePhoto200JSONResponse{user}, err
 }
 
