@@ -1,0 +1,120 @@
+package review_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"witmark/server/dev/apitest"
+	"witmark/server/internal/testsupport"
+)
+
+const (
+	deactivateSQL = `UPDATE questions SET active = false`
+	// insertCardSQL claims that the card is not suspended, whatever the question says.
+	insertCardSQL = `
+		INSERT INTO review_cards (
+			user_id, question_id, is_suspended, due, stability, difficulty, reps, lapses, state, last_review, attempt_client_id)
+		SELECT users.id, questions.id, false, now(), 1, 1, 1, 0, 'review', now(), gen_random_uuid() FROM users, questions`
+)
+
+func readIsSuspended(t *testing.T, server *apitest.Server) bool {
+	var isSuspended bool
+	require.NoError(t, server.Pool.QueryRow(t.Context(), `SELECT is_suspended FROM review_cards`).Scan(&isSuspended))
+	return isSuspended
+}
+
+func executeSQL(t *testing.T, server *apitest.Server, sql string) {
+	_, err := server.Pool.Exec(t.Context(), sql)
+	assert.NoError(t, err)
+}
+
+// runDuringTransaction runs sql in a transaction, and commits it once action waits for its locks.
+func runDuringTransaction(t *testing.T, server *apitest.Server, sql string, action func()) {
+	tx, err := server.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	_, err = tx.Exec(t.Context(), sql)
+	assert.NoError(t, err)
+	done := make(chan struct{})
+	go func() {
+		defer close(done)
+		action()
+	}()
+	assert.Eventually(t, func() bool {
+		result, err := server.Pool.Exec(t.Context(), `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`)
+		return err == nil && result.RowsAffected() > 0
+	}, 30*time.Second, 5*time.Millisecond)
+	require.NoError(t, tx.Commit(t.Context()))
+	<-done
+}
+
+func TestDeactivatedQuestionLeavesTheFeedAndTheDueCount(t *testing.T) {
+	server, user, questionID := setUpQuestion(t)
+	user.AnswerNewCards(1, testsupport.WrongIndex)
+	server.Clock.Advance(day)
+
+	server.EditQuestion(questionID, `active = false`)
+
+	page := user.GetFeed("")
+	assert.Empty(t, page.Cards)
+	assert.Equal(t, 0, page.DueReviewCount)
+}
+
+func TestReactivatedQuestionKeepsItsSchedule(t *testing.T) {
+	server, user, questionID := setUpQuestion(t)
+	user.AnswerNewCards(1, testsupport.WrongIndex)
+	server.Clock.Advance(day)
+	expected := user.GetFeed("")
+
+	server.EditQuestion(questionID, `active = false`)
+	server.EditQuestion(questionID, `active = true`)
+
+	assert.Equal(t, expected, user.GetFeed(""))
+}
+
+func TestReviewFollowsItsQuestionToAnotherCategory(t *testing.T) {
+	server, user, questionID := setUpQuestion(t)
+	user.AnswerNewCards(1, testsupport.WrongIndex)
+	server.Clock.Advance(day)
+
+	server.EditQuestion(questionID, `category = 'music'`)
+
+	assert.Len(t, user.GetFeed("category=music").Cards, 1)
+	assert.Empty(t, user.GetFeed("category=history").Cards)
+}
+
+func TestAttemptDuringADeactivationCreatesASuspendedCard(t *testing.T) {
+	server, user, questionID := setUpQuestion(t)
+	user.IssueCards(1)
+
+	runDuringTransaction(t, server, deactivateSQL, func() { user.AnswerCard(questionID, testsupport.CorrectIndex) })
+
+	assert.True(t, readIsSuspended(t, server))
+}
+
+func TestCardInsertedDuringADeactivationIsSuspended(t *testing.T) {
+	server, _, _ := setUpQuestion(t)
+
+	runDuringTransaction(t, server, deactivateSQL, func() { executeSQL(t, server, insertCardSQL) })
+
+	assert.True(t, readIsSuspended(t, server))
+}
+
+func TestDeactivationDuringAnInsertSuspendsTheCard(t *testing.T) {
+	server, _, _ := setUpQuestion(t)
+
+	runDuringTransaction(t, server, insertCardSQL, func() { executeSQL(t, server, deactivateSQL) })
+
+	assert.True(t, readIsSuspended(t, server))
+}
+
+func TestCardOfAnActiveQuestionCannotBeSuspended(t *testing.T) {
+	server, user, _ := setUpQuestion(t)
+	user.AnswerNewCards(1, testsupport.WrongIndex)
+
+	executeSQL(t, server, `UPDATE review_cards SET is_suspended = true`)
+
+	assert.False(t, readIsSuspended(t, server))
+}
