@@ -1,0 +1,15 @@
+/** The subscribers of one fake's events. */
+export class Listeners<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  subscribe(listener: (value: Value) => void): () => void {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(value: Value): void {
+    this.listeners.forEach(listener => listener(value));
+  }
+}
