@@ -1,12 +1,13 @@
-export {type Account, AccountContext, useAccount} from './model/account';
 export {
-  type AccountStorage,
-  createAccountStorage,
-} from './model/accountStorage';
+  type Account,
+  AccountContext,
+  createAccount,
+  useAccount,
+} from './model/account';
+export type {AccountStorage} from './model/accountStorage';
 export {
   useEndSession,
   useRestoreSession,
   useStartSession,
 } from './model/sessionActions';
 export {selectSession, sessionEnded, sessionSlice} from './model/sessionSlice';
-export {TokenManager} from './model/TokenManager';

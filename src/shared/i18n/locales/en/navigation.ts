@@ -1,1 +1,5 @@
-export const navigation = {} as const;
+export const navigation = {
+  Feed: 'Feed',
+  ProfileTab: 'Profile',
+  GuildsTab: 'Guilds',
+} as const;

@@ -1,0 +1,8 @@
+import {combineSlices, configureStore, type Store} from '@reduxjs/toolkit';
+
+import {sessionSlice} from '../entities/session';
+
+/** Client state only. React Query holds what the server owns. */
+export function createStore(): Store {
+  return configureStore({reducer: combineSlices(sessionSlice)});
+}

@@ -1,0 +1,1 @@
+export {CategoryDetailScreen} from './CategoryDetailScreen';

@@ -1,0 +1,1 @@
+export {CreateGuildScreen} from './CreateGuildScreen';

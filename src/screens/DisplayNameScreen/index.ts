@@ -1,0 +1,1 @@
+export {DisplayNameScreen} from './DisplayNameScreen';

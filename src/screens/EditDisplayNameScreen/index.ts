@@ -1,0 +1,1 @@
+export {EditDisplayNameScreen} from './EditDisplayNameScreen';

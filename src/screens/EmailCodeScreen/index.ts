@@ -1,0 +1,1 @@
+export {EmailCodeScreen} from './EmailCodeScreen';

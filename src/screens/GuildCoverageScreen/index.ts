@@ -1,0 +1,1 @@
+export {GuildCoverageScreen} from './GuildCoverageScreen';

@@ -1,0 +1,1 @@
+export {GuildCreatedScreen} from './GuildCreatedScreen';

@@ -1,0 +1,1 @@
+export {GuildDetailScreen} from './GuildDetailScreen';

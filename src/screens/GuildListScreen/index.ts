@@ -1,0 +1,1 @@
+export {GuildListScreen} from './GuildListScreen';

@@ -1,0 +1,1 @@
+export {GuildRosterScreen} from './GuildRosterScreen';

@@ -1,0 +1,1 @@
+export {JoinGuildScreen} from './JoinGuildScreen';

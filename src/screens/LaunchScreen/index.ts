@@ -1,0 +1,2 @@
+export {LaunchErrorScreen} from './LaunchErrorScreen';
+export {LaunchScreen} from './LaunchScreen';

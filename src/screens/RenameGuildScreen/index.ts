@@ -1,0 +1,1 @@
+export {RenameGuildScreen} from './RenameGuildScreen';

@@ -1,0 +1,1 @@
+export {TierPromotionScreen} from './TierPromotionScreen';
