@@ -25,13 +25,15 @@ type profile struct {
 	newCardsPerDay int
 	answersReviews bool
 	playsToday     bool
-	// avoidedCategory stays unrated.
-	avoidedCategory api.Category
 	// studiedCategory gets one card a day, and its skill rose studyDays ago.
 	studiedCategory api.Category
 }
 
-const studyDays = 30
+const (
+	studyDays = 30
+	// unplayedCategory stays unrated for everyone, so that the screens' unrated states can be seen.
+	unplayedCategory = api.CategoryGaming
+)
 
 var (
 	newPlayer = profile{
@@ -44,7 +46,7 @@ var (
 			Description: "Two months of history, a streak and reviews due; has studied Medicine for a month",
 		},
 		skill: 1350, historyDays: 60, missedDaysAgo: []int{13, 34, 35, 48}, newCardsPerDay: 4, answersReviews: true,
-		avoidedCategory: api.CategoryGaming, studiedCategory: api.CategoryMedicineAndHealth,
+		studiedCategory: api.CategoryMedicineAndHealth,
 	}
 	limitPlayer = profile{
 		Login: Login{Email: "limit@example.com", DisplayName: "leo_at_ten", Description: "At today's limit, with no review due"},
@@ -59,11 +61,11 @@ var (
 // profiles lists every seeded account. Those after the test logins fill the leaderboards.
 var profiles = []profile{
 	newPlayer, regularPlayer, limitPlayer, memberPlayer,
-	newRival("ingrid", 1900, 20, true),
-	newRival("tomasz", 1700, 18, true),
+	newRival("ingrid", 1900, 16, true),
+	newRival("tomasz", 1700, 12, true),
 	newRival("priya", 1600, 10, false),
 	newRival("kwame", 1500, 10, false),
-	newRival("yuki", 1400, 14, true),
+	newRival("yuki", 1400, 10, true),
 	newRival("mateo", 1300, 8, false),
 	newRival("aisha", 1200, 8, false),
 	newRival("finn", 1100, 6, false),

@@ -116,21 +116,19 @@ func (s *simulation) answerDueReviews(ctx context.Context) error {
 }
 
 func (s *simulation) answerNewCards(ctx context.Context, count int, filter *api.Category) error {
-	page, err := s.feed.GetPage(ctx, s.userID, api.GetFeedParams{Count: &count, Category: filter, NewOnly: new(true)})
+	page, err := s.feed.GetPage(ctx, s.userID, api.GetFeedParams{Count: new(count + 1), Category: filter, NewOnly: new(true)})
 	if err != nil {
 		return err
 	}
 	if !page.NewRemainingCount.IsNull() {
-		page.Cards = page.Cards[:min(len(page.Cards), page.NewRemainingCount.MustGet())]
+		count = min(count, page.NewRemainingCount.MustGet())
 	}
-	return s.answerCards(ctx, page.Cards)
+	cards := slices.DeleteFunc(page.Cards, func(card api.FeedCard) bool { return card.Category == unplayedCategory })
+	return s.answerCards(ctx, cards[:min(count, len(cards))])
 }
 
 func (s *simulation) answerCards(ctx context.Context, cards []api.FeedCard) error {
 	for _, card := range cards {
-		if card.Category == s.avoidedCategory && !card.IsReview {
-			continue
-		}
 		chosenIndex, err := s.chooseOption(ctx, card)
 		if err != nil {
 			return err

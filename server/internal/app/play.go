@@ -3,9 +3,6 @@ package app
 import (
 	"math/rand/v2"
 
-	"github.com/google/uuid"
-
-	"witmark/server/api"
 	"witmark/server/internal/attempt"
 	"witmark/server/internal/feed"
 	"witmark/server/internal/httpapi"
@@ -19,7 +16,7 @@ import (
 func (a *App) newPlayHandlers() httpapi.PlayHandlers {
 	return httpapi.PlayHandlers{
 		Feed:     &feed.Service{Pool: a.Pool, Clock: a.Clock, GenerateSeed: rand.Uint64},
-		Attempts: &attempt.Service{Pool: a.Pool, Clock: a.Clock, OnRatingChange: func(uuid.UUID, api.Category) {}},
+		Attempts: &attempt.Service{Pool: a.Pool, Clock: a.Clock, OnRatingChange: a.Guilds.Notifier.NotifyRatingChange},
 		Reviews:  &review.Service{Pool: a.Pool},
 		Ratings:  &rating.Service{Pool: a.Pool},
 		Progress: &progress.Service{Pool: a.Pool},
