@@ -23,6 +23,11 @@ function createPhoneProject(platform) {
     preset: '@react-native/jest-preset',
     haste: {...preset.haste, defaultPlatform: platform},
     roots: ['<rootDir>/src', '<rootDir>/dev'],
+    fakeTimers: {
+      enableGlobally: true,
+      // Node's response bodies and React's scheduler need the real ones.
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
