@@ -1,7 +1,62 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useEmailCodeForm} from '../../features/sign-in';
+import type {RootRoutes} from '../../shared/navigation';
+import {
+  CodeInput,
+  FieldError,
+  FormIntro,
+  FormScreen,
+  Notice,
+  Sprite,
+  Text,
+  useAnnouncement,
+} from '../../shared/ui';
+import {CodeAction} from './components/CodeAction';
+import {useEmailCodeStyles} from './styles';
 
-import {Screen} from '../../shared/ui';
-
-export function EmailCodeScreen(): ReactElement {
-  return <Screen />;
+export function EmailCodeScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootRoutes, 'EmailCode'>): ReactElement {
+  const {t} = useTranslation();
+  const styles = useEmailCodeStyles();
+  const {email} = route.params;
+  const form = useEmailCodeForm(email);
+  useAnnouncement(form.isResent ? t('signIn.code.resent') : undefined);
+  return (
+    <FormScreen
+      onLeadingPress={navigation.goBack}
+      action={<CodeAction form={form} />}>
+      <FormIntro
+        art={<Sprite name="envelope" size={66} rotation={-8} />}
+        badgeSprite="key"
+        title={t('signIn.code.title')}
+        message={
+          <>
+            {t('signIn.code.messageStart')}
+            <Text variant="strong">{email}</Text>
+            {t('signIn.code.messageEnd')}
+          </>
+        }
+      />
+      <CodeInput
+        label={t('signIn.code.label')}
+        kind="digits"
+        value={form.code}
+        isInvalid={form.refusal !== null}
+        onChange={form.changeCode}
+        autoFocus
+      />
+      {form.failure && <FieldError {...form.failure} />}
+      {form.isResent && (
+        <Notice
+          tone="success"
+          message={t('signIn.code.resent')}
+          style={styles.notice}
+        />
+      )}
+    </FormScreen>
+  );
 }

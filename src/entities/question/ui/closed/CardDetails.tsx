@@ -1,14 +1,13 @@
 import type {ParseKeys} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {FeedCard} from '../../../../shared/api';
 import type {DateInput} from '../../../../shared/format';
 import {
   categoryPalettes,
   createFade,
   defineStyles,
-  maxFontScales,
   useIsCompact,
 } from '../../../../shared/theme';
 import {Icon, LinearFill, Text} from '../../../../shared/ui';
@@ -42,10 +41,8 @@ export function CardDetails({
   const {t} = useTranslation();
   const styles = useStyleSheet();
   const isCompact = useIsCompact();
-  const {fontScale} = useWindowDimensions();
   const {light, dark} = categoryPalettes[card.category];
   const hintColor = card.tier === 'legendary' ? 'gold' : 'onStage';
-  const hasRatingPanel = !isCompact && fontScale <= maxFontScales.large;
   return (
     <View style={styles.details}>
       {card.isReview && <ReviewChip lastReview={card.lastReview} now={now} />}
@@ -72,7 +69,7 @@ export function CardDetails({
           style={styles.topic}>
           {card.topic}
         </Text>
-        {hasRatingPanel && <RatingPanel tier={card.tier} rating={rating} />}
+        {!isCompact && <RatingPanel tier={card.tier} rating={rating} />}
         <View style={[styles.row, styles.hint]}>
           <Icon name="gesture-double-tap" size={22} color={hintColor} />
           <Text variant="label" color={hintColor} style={styles.rowText}>

@@ -1,0 +1,88 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  createTestEnvironment,
+  renderApp,
+} from '../../../dev/testing';
+import {fillField, pressButton} from '../../../dev/testing/interactions';
+import {REQUEST_TIMEOUT_MS} from '../../shared/api';
+
+const START_ROUTE = 'POST /auth/email/start';
+
+async function openEmailScreen() {
+  const environment = createTestEnvironment({isSignedIn: false});
+  await renderApp(environment);
+  await pressButton('Continue with e-mail');
+  return environment;
+}
+
+async function submitAddress(address = 'maya@example.com') {
+  await fillField('E-mail address', address);
+  await pressButton('Send code');
+}
+
+it('sends a code to the trimmed address', async () => {
+  const {api} = await openEmailScreen();
+
+  await submitAddress(' maya@example.com ');
+
+  expect(api.listRequests(START_ROUTE)).toMatchObject([
+    {body: {email: 'maya@example.com'}},
+  ]);
+});
+
+it('says where the code went', async () => {
+  await openEmailScreen();
+
+  await submitAddress();
+
+  expect(
+    screen.getByText(/We sent a code to maya@example.com/),
+  ).toBeOnTheScreen();
+});
+
+it('refuses a malformed address without a request', async () => {
+  const {api} = await openEmailScreen();
+
+  await submitAddress('maya@example');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /doesn’t look like an e-mail/,
+  );
+  expect(api.listRequests(START_ROUTE)).toEqual([]);
+});
+
+it('clears the error when the address changes', async () => {
+  await openEmailScreen();
+  await submitAddress('maya@example');
+
+  await fillField('E-mail address', 'maya@example.com');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it.each([
+  ['invalid_request', /doesn’t look like an e-mail/],
+  ['rate_limited', /Too many tries/],
+  ['service_unavailable', /Something went wrong/],
+] as const)('explains the %s refusal', async (code, expectedText) => {
+  const {api} = await openEmailScreen();
+  api.refuseRoute(START_ROUTE, code);
+
+  await submitAddress();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+});
+
+it('retries the same address after a timeout', async () => {
+  const {api} = await openEmailScreen();
+  const restoreRoute = api.stallRoute(START_ROUTE);
+  await submitAddress();
+  await advanceTime(REQUEST_TIMEOUT_MS);
+  restoreRoute();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Check your e-mail')).toBeOnTheScreen();
+});

@@ -1,0 +1,33 @@
+import {defineStyles} from '../../shared/theme';
+
+export const useSignInStyles = defineStyles(
+  ({formGutter, isCompact, spacing}) => ({
+    content: {flexGrow: 1},
+    hero: {flexGrow: 1, overflow: 'hidden'},
+    curve: {height: isCompact ? 28 : 44, marginBottom: -1},
+    body: {
+      gap: isCompact ? spacing.sm : spacing.xxs,
+      paddingHorizontal: formGutter,
+    },
+    pitch: {
+      alignItems: 'center',
+      gap: isCompact ? spacing.xxs : 6,
+      paddingTop: isCompact ? 0 : spacing.md,
+      paddingBottom: isCompact ? spacing.xs : spacing.xxxl,
+    },
+    brand: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      marginBottom: isCompact ? spacing.xs : 10,
+    },
+    legalRow: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'center',
+      columnGap: 3,
+    },
+  }),
+);
