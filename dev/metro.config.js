@@ -27,6 +27,7 @@ function rewriteRequestUrl(url) {
 
 module.exports = mergeConfig(phoneConfig, {
   resolver: {
+    assetExts: [...phoneConfig.resolver.assetExts, 'css'],
     blockList: [/[/\\]\.output[/\\]/],
     platforms: [...phoneConfig.resolver.platforms, 'web'],
     resolveRequest,

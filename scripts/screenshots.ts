@@ -1,15 +1,17 @@
 // npm run screenshots -- [name-prefix] [--size 390x844] [--scheme light] [--url URL]
 import type {AddressInfo} from 'node:net';
 
-import {chromium, type BrowserContext} from '@playwright/test';
+import {chromium} from '@playwright/test';
 import {Semaphore} from 'async-mutex';
 import {loadConfig, runServer} from 'metro';
 
+import {buildPage} from '../e2e/support/buildPage';
 import {getLaunchOptions} from '../e2e/support/chromium';
 import {
   captureScenario,
   listScenarios,
   outputDirectory,
+  type Gallery,
 } from './screenshots/capture';
 import {writeContactSheets} from './screenshots/contactSheets';
 import {parseOptions, type Options} from './screenshots/options';
@@ -30,23 +32,12 @@ async function startMetro(): Promise<string> {
   return `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 }
 
-function printConsoleErrorsOnce(context: BrowserContext): void {
-  const printedTexts = new Set<string>();
-  context.on('console', message => {
-    const text = message.text().slice(0, 300);
-    if (message.type() === 'error' && !printedTexts.has(text)) {
-      printedTexts.add(text);
-      console.warn(`console.error at ${message.page()?.url()}\n  ${text}`);
-    }
-  });
-}
-
 /** Returns the errors of the scenarios that failed. */
 async function captureGallery(
-  context: BrowserContext,
+  gallery: Gallery,
   options: Options,
 ): Promise<Error[]> {
-  const scenarios = (await listScenarios(context)).filter(({name}) =>
+  const scenarios = (await listScenarios(gallery)).filter(({name}) =>
     name.startsWith(options.namePrefix),
   );
   if (scenarios.length === 0) {
@@ -57,7 +48,7 @@ async function captureGallery(
     scenarios.flatMap(scenario =>
       options.devices.map(device =>
         semaphore.runExclusive(() =>
-          captureScenario(context, scenario, device, options.colorSchemes),
+          captureScenario(gallery, scenario, device, options.colorSchemes),
         ),
       ),
     ),
@@ -75,20 +66,11 @@ async function captureGallery(
 
 async function main(): Promise<void> {
   const options = parseOptions();
-  const baseURL = options.metroUrl ?? (await startMetro());
+  const metroUrl = options.metroUrl ?? (await startMetro());
+  await buildPage(metroUrl, 'gallery');
   const browser = await chromium.launch(getLaunchOptions());
-  const context = await browser.newContext({
-    baseURL,
-    deviceScaleFactor: 2,
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-US',
-    timezoneId: 'UTC',
-  });
-  context.setDefaultTimeout(20_000);
-  context.setDefaultNavigationTimeout(90_000);
-  printConsoleErrorsOnce(context);
-  const errors = await captureGallery(context, options).finally(() =>
+  const gallery = {browser, url: `${metroUrl}/gallery`};
+  const errors = await captureGallery(gallery, options).finally(() =>
     browser.close(),
   );
   for (const error of errors) {

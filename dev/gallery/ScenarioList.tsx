@@ -16,7 +16,7 @@ function describeStep(step: object): string {
 }
 
 export function ScenarioList({scenarios}: Props): ReactElement {
-  const styles = useListStyles();
+  const styles = useStyleSheet();
   const [selected, setSelected] = useState(scenarios[0]);
   return (
     <View style={styles.page}>
@@ -48,7 +48,7 @@ export function ScenarioList({scenarios}: Props): ReactElement {
   );
 }
 
-const useListStyles = defineStyles(({colors, radii, spacing, typography}) => ({
+const useStyleSheet = defineStyles(({colors, radii, spacing, typography}) => ({
   page: {flex: 1, flexDirection: 'row'},
   list: {maxWidth: 380, backgroundColor: colors.surface},
   content: {padding: spacing.md},

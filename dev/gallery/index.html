@@ -5,23 +5,10 @@
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <meta name="color-scheme" content="light dark" />
     <title>Witmark state gallery</title>
     <link rel="icon" href="/assets/assets/logo.svg" />
+    <link rel="stylesheet" href="/assets/dev/web/page.css" />
     <style>
-      body {
-        margin: 0;
-        overflow: hidden;
-      }
-      #root {
-        display: flex;
-        height: 100dvh;
-        overflow: clip;
-      }
-      input,
-      textarea {
-        outline: none;
-      }
       /* The notch and the home indicator, drawn where the insets leave room. */
       body::before,
       body::after {

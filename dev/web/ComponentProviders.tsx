@@ -1,33 +1,28 @@
-import type {PropsWithChildren, ReactElement} from 'react';
-import {I18nextProvider} from 'react-i18next';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {PaperProvider} from 'react-native-paper';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 
-import {createI18n} from '../../src/shared/i18n';
-import {createPaperTheme, defineStyles, useTheme} from '../../src/shared/theme';
+import {DeviceProviders} from '../../src/app/providers/DeviceProviders';
+import type {Services} from '../../src/shared/services';
+import {defineStyles} from '../../src/shared/theme';
+import {UiProvider} from '../../src/shared/ui';
 
-const i18n = createI18n();
+interface Props {
+  services: Services;
+  children: ReactNode;
+}
 
 /** What a component from src/shared/ui needs outside the app. */
-export function ComponentProviders({
-  children,
-}: PropsWithChildren): ReactElement {
-  const theme = useTheme();
-  const styles = useRootStyles();
+export function ComponentProviders({services, children}: Props): ReactElement {
+  const styles = useStyleSheet();
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
-          <PaperProvider theme={createPaperTheme(theme)}>
-            {children}
-          </PaperProvider>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <DeviceProviders services={services}>
+      <UiProvider>
+        <View style={styles.page}>{children}</View>
+      </UiProvider>
+    </DeviceProviders>
   );
 }
 
-const useRootStyles = defineStyles(({colors}) => ({
-  root: {flex: 1, backgroundColor: colors.background},
+const useStyleSheet = defineStyles(({colors}) => ({
+  page: {flex: 1, backgroundColor: colors.background},
 }));

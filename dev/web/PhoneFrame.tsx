@@ -13,7 +13,7 @@ const iframeStyle = {flex: 1, border: 0};
 
 /** Shows `url` in an iframe, whose window has the dimensions of a phone. */
 export function PhoneFrame({url, onLoad}: Props): ReactElement {
-  const styles = useFrameStyles();
+  const styles = useStyleSheet();
   return (
     <View style={styles.backdrop}>
       <View style={styles.bezel}>
@@ -28,7 +28,7 @@ export function PhoneFrame({url, onLoad}: Props): ReactElement {
   );
 }
 
-const useFrameStyles = defineStyles(({colors, radii, spacing}) => ({
+const useStyleSheet = defineStyles(({colors, radii, spacing}) => ({
   backdrop: {
     flex: 1,
     alignItems: 'center',

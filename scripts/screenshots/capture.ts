@@ -1,12 +1,17 @@
 import path from 'node:path';
 
-import type {BrowserContext, Page} from '@playwright/test';
+import type {Browser, Page} from '@playwright/test';
 
 import type {ScenarioSummary} from '../../dev/gallery/steps';
 import type {ColorScheme, Device} from './options';
 import {performSteps, waitUntilSettled} from './steps';
 
 export const outputDirectory = '.output/screenshots';
+
+export interface Gallery {
+  browser: Browser;
+  url: string;
+}
 
 export interface Screenshot {
   scenarioName: string;
@@ -15,8 +20,6 @@ export interface Screenshot {
   filePath: string;
 }
 
-const bundleTimeoutMs = 600_000;
-
 async function throwOnPageError(page: Page): Promise<void> {
   const [pageError] = await page.pageErrors();
   if (pageError) {
@@ -24,30 +27,46 @@ async function throwOnPageError(page: Page): Promise<void> {
   }
 }
 
-/** Builds the bundle first, to report Metro's message if the build fails. */
 export async function listScenarios(
-  context: BrowserContext,
+  gallery: Gallery,
 ): Promise<ScenarioSummary[]> {
-  const response = await context.request.get(
-    '/dev/gallery/main.bundle?platform=web',
-    {timeout: bundleTimeoutMs},
-  );
-  if (!response.ok()) {
-    throw new Error((await response.json()).message);
-  }
-  const page = await context.newPage();
-  await page.goto('/gallery');
+  const page = await gallery.browser.newPage();
+  await page.goto(gallery.url);
   await throwOnPageError(page);
   const scenarios = await page.evaluate(() => window.gallery.scenarios);
   await page.close();
   return scenarios;
 }
 
-async function emulateDevice(page: Page, device: Device): Promise<void> {
-  await page.setViewportSize(device.viewport);
+/** Each page has its own context: tabs of one window corrupt each other's screenshots. */
+async function openPage(
+  browser: Browser,
+  {viewport, insets}: Device,
+): Promise<Page> {
+  const page = await browser.newPage({
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    viewport,
+  });
+  page.setDefaultTimeout(20_000);
+  page.setDefaultNavigationTimeout(90_000);
   const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: device.insets,
+  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  return page;
+}
+
+const printedConsoleErrors = new Set<string>();
+
+function printNewConsoleErrors(page: Page, scenarioName: string): void {
+  page.on('console', message => {
+    const text = message.text().slice(0, 400);
+    if (message.type() === 'error' && !printedConsoleErrors.has(text)) {
+      printedConsoleErrors.add(text);
+      console.warn(`console.error in ${scenarioName}: ${text}`);
+    }
   });
 }
 
@@ -63,15 +82,17 @@ async function saveScreenshot(
 
 /** Performs the scenario's steps once, then captures each color scheme. */
 export async function captureScenario(
-  context: BrowserContext,
+  gallery: Gallery,
   scenario: ScenarioSummary,
   device: Device,
   colorSchemes: ColorScheme[],
 ): Promise<Screenshot[]> {
-  const page = await context.newPage();
+  const page = await openPage(gallery.browser, device);
+  printNewConsoleErrors(page, scenario.name);
   try {
-    await emulateDevice(page, device);
-    await page.goto(`/gallery?scenario=${encodeURIComponent(scenario.name)}`);
+    await page.goto(
+      `${gallery.url}?scenario=${encodeURIComponent(scenario.name)}`,
+    );
     await page.evaluate(() => window.gallery.rendered);
     await performSteps(page, scenario.steps).finally(() =>
       throwOnPageError(page),
