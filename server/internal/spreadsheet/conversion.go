@@ -11,7 +11,7 @@ const textMarker = "'"
 
 const (
 	formulaPrefixes = "=+-@"
-	// No application converts longer text to a number or a date. The check spares most cells the patterns.
+	// No application converts longer text to a number or a date.
 	maxValueLength = 70
 
 	month = `(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`
@@ -41,8 +41,17 @@ func compileAlternatives(alternatives ...string) *regexp.Regexp {
 	return regexp.MustCompile(`(?i)^(?:` + strings.Join(alternatives, "|") + `)$`)
 }
 
+// canBeValue excludes most cells before the slower patterns run.
+func canBeValue(text string) bool {
+	return len(text) <= maxValueLength && strings.ContainsAny(text, "0123456789#")
+}
+
 func resemblesConvertedValue(text string) bool {
-	return len(text) <= maxValueLength && strings.ContainsAny(text, "0123456789#") && convertedPattern.MatchString(text)
+	return canBeValue(text) && convertedPattern.MatchString(text)
+}
+
+func resemblesTime(text string) bool {
+	return canBeValue(text) && timePattern.MatchString(text)
 }
 
 func needsTextMarker(text string) bool {
@@ -52,8 +61,7 @@ func needsTextMarker(text string) bool {
 	if strings.EqualFold(text, "true") || strings.EqualFold(text, "false") {
 		return true
 	}
-	return len(text) <= maxValueLength && strings.ContainsAny(text, "0123456789") &&
-		convertiblePattern.MatchString(text) && !plainIntegerPattern.MatchString(text)
+	return canBeValue(text) && convertiblePattern.MatchString(text) && !plainIntegerPattern.MatchString(text)
 }
 
 // addTextMarker returns the CSV field for text. removeTextMarker is its inverse.

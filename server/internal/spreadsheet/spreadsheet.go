@@ -6,8 +6,11 @@ import (
 	"io"
 	"iter"
 	"path/filepath"
+	"strconv"
 	"strings"
 	"unicode"
+
+	"github.com/xuri/excelize/v2"
 )
 
 // The limits of one file.
@@ -114,4 +117,15 @@ func trimText(text string) string {
 
 func normalizeLineBreaks(text string) string {
 	return strings.ReplaceAll(strings.ReplaceAll(text, "\r\n", "\n"), "\r", "\n")
+}
+
+// FormatColumnName returns the letters of the column at index, such as "A" for 0.
+func FormatColumnName(index int) string {
+	// The only error is an index outside the sheet, which MaxColumnCount excludes.
+	name, _ := excelize.ColumnNumberToName(index + 1)
+	return name
+}
+
+func formatCellName(columnIndex, rowNumber int) string {
+	return FormatColumnName(columnIndex) + strconv.Itoa(rowNumber)
 }

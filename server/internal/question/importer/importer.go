@@ -51,11 +51,7 @@ type InvalidFilesError struct {
 }
 
 func (e *InvalidFilesError) Error() string {
-	lines := []string{fmt.Sprintf("nothing was imported; faults: %d", len(e.Faults))}
-	for _, fault := range e.Faults {
-		lines = append(lines, fault.String())
-	}
-	return strings.Join(lines, "\n")
+	return fmt.Sprintf("nothing was imported; faults: %d\n%s", len(e.Faults), strings.Join(questionfile.FormatFaults(e.Faults), "\n"))
 }
 
 // ImportFiles creates or updates, by id, the questions of files. If any file has a fault, it writes

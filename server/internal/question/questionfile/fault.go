@@ -38,3 +38,12 @@ func (f Fault) String() string {
 	}
 	return fmt.Sprintf("%s, column %s: %s", f.Location, f.Column, f.Message)
 }
+
+// FormatFaults returns one line per fault.
+func FormatFaults(faults []Fault) []string {
+	lines := make([]string, len(faults))
+	for index, fault := range faults {
+		lines[index] = fault.String()
+	}
+	return lines
+}

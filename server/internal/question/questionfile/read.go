@@ -8,6 +8,9 @@ import (
 	"witmark/server/internal/spreadsheet"
 )
 
+// A row with so few cells is a note or a total. It gets one fault instead of one per empty cell.
+const maxNoteCellCount = 2
+
 // Entry is a row of a question file. An optional cell that is empty or absent leaves its default
 // in Question.
 type Entry struct {
@@ -70,15 +73,24 @@ func (c *Content) addSheet(location Location, rows []spreadsheet.Row) {
 	}
 	c.Entries = slices.Grow(c.Entries, len(rows))
 	for _, row := range rows[headerIndex+1:] {
-		// Files that were joined end to end repeat the header.
-		if slices.Equal(row.Cells, header.row.Cells) {
-			continue
-		}
 		location.Row = row.Number
-		parser := rowParser{location: location, header: header, row: row}
-		c.Entries = append(c.Entries, parser.parseEntry())
-		c.Faults = append(c.Faults, parser.faults...)
+		c.addRow(location, header, row)
 	}
+}
+
+func (c *Content) addRow(location Location, header header, row spreadsheet.Row) {
+	// Concatenated files repeat the header.
+	if slices.Equal(row.Cells, header.row.Cells) {
+		return
+	}
+	if filledCount := countFilledCells(row); filledCount <= maxNoteCellCount {
+		c.Faults = append(c.Faults, location.NewFault("",
+			"the row fills %d of the %d cells that a question needs; complete or delete it", filledCount, len(requiredColumns)))
+		return
+	}
+	parser := rowParser{location: location, header: header, row: row}
+	c.Entries = append(c.Entries, parser.parseEntry())
+	c.Faults = append(c.Faults, parser.faults...)
 }
 
 // skipRows ignores titles and notes that have no header above them, but not a row that has enough

@@ -50,16 +50,16 @@ func (p *rowParser) parseEntry() Entry {
 
 func (p *rowParser) parseRequiredCells() question.Question {
 	parsed := question.Question{
-		ID:       parseCell(p, ColumnID, parseIdentifier),
+		ID:       p.parseTextCell(ColumnID, parseIdentifier),
 		Category: parseCell(p, ColumnCategory, parseCategory),
-		Topic:    p.parseText(ColumnTopic, maxTopicLength),
-		Stem:     p.parseText(ColumnStem, maxStemLength),
+		Topic:    p.parseLimitedText(ColumnTopic, maxTopicLength),
+		Stem:     p.parseLimitedText(ColumnStem, maxStemLength),
 		Options:  p.parseOptions(),
 	}
 	parsed.CorrectIndex = parseCell(p, ColumnCorrectOption, func(text string) (int, error) {
 		return parseAnswerKey(text, parsed.Options)
 	})
-	parsed.Explanation = p.parseText(ColumnExplanation, maxExplanationLength)
+	parsed.Explanation = p.parseLimitedText(ColumnExplanation, maxExplanationLength)
 	parsed.AuthoredRating = parseCell(p, ColumnRating, parseRating)
 	return parsed
 }
@@ -67,7 +67,7 @@ func (p *rowParser) parseRequiredCells() question.Question {
 // parseOptions compares options with their case, which distinguishes "Co" from "CO".
 func (p *rowParser) parseOptions() (options [question.OptionCount]string) {
 	for index, column := range optionColumns {
-		option := p.parseText(column, maxOptionLength)
+		option := p.parseLimitedText(column, maxOptionLength)
 		if earlierIndex := slices.Index(options[:index], option); earlierIndex >= 0 && option != "" {
 			p.addFault(column, "%q duplicates %s", option, optionColumns[earlierIndex])
 		}
@@ -76,8 +76,8 @@ func (p *rowParser) parseOptions() (options [question.OptionCount]string) {
 	return options
 }
 
-func (p *rowParser) parseText(column Column, maxLength int) string {
-	return parseCell(p, column, func(text string) (string, error) { return text, validateText(text, maxLength) })
+func (p *rowParser) parseLimitedText(column Column, maxLength int) string {
+	return p.parseTextCell(column, func(text string) (string, error) { return text, validateText(text, maxLength) })
 }
 
 // checkUnnamedCells detects a row whose cells an unquoted delimiter has shifted to the right.
@@ -88,20 +88,24 @@ func (p *rowParser) checkUnnamedCells() {
 	}
 }
 
+// parseTextCell is parseCell for a value that is stored as text, which a conversion would corrupt.
+func (p *rowParser) parseTextCell(column Column, parse func(string) (string, error)) string {
+	if cell := p.getCell(column); cell.IsConverted {
+		p.addFault(column, "%q looks like a date, a time or another value that a spreadsheet converted; "+
+			"type the intended text again with an apostrophe before it", cell.Text)
+		return ""
+	}
+	return parseCell(p, column, parse)
+}
+
 // parseCell returns the value of a cell that must not be empty, or records a fault and returns zero.
 func parseCell[Value any](p *rowParser, column Column, parse func(string) (Value, error)) Value {
 	var zero Value
-	cell := p.getCell(column)
-	if cell.Text == "" {
+	if !p.hasValue(column) {
 		p.addFault(column, "is empty")
 		return zero
 	}
-	if cell.IsConverted {
-		p.addFault(column, "%q looks like a date, a time or another value that a spreadsheet converted; "+
-			"type the intended text again with an apostrophe before it", cell.Text)
-		return zero
-	}
-	value, err := parse(cell.Text)
+	value, err := parse(p.getCell(column).Text)
 	if err != nil {
 		p.addFault(column, "%v", err)
 		return zero

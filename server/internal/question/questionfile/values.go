@@ -19,13 +19,15 @@ const (
 	maxIdentifierLength = 64
 	minRating           = 100
 	maxRating           = 4000
+	// Play can calibrate a rating beyond minRating and maxRating.
+	maxNumber = 9999
 )
 
 var (
 	identifierPattern = regexp.MustCompile(`^[A-Za-z0-9][A-Za-z0-9_.-]*$`)
 	artKeyWordPattern = regexp.MustCompile(`[a-z0-9]+`)
 	// No rating is near 1.2, so the separator in "1.200" and "1,200" can only group thousands.
-	numberPattern = regexp.MustCompile(`^(-?\d)(?:[.,'’\p{Zs}]?(\d{3})|(\d{0,2}))(?:[.,](\d+))?$`)
+	thousandsPattern = regexp.MustCompile(`^(\d)[.,'’\p{Zs}](\d{3}([.,]\d+)?)$`)
 
 	categoriesByNameKey = indexByNameKey(category.All)
 	// The middle of each tier, on the bank's scale of 700 to 2500.
@@ -73,12 +75,12 @@ func parseRating(text string) (int, error) {
 
 // parseNumber accepts a decimal point or comma, and a thousands separator.
 func parseNumber(text string) (float64, error) {
-	groups := numberPattern.FindStringSubmatch(text)
-	if groups == nil {
-		return 0, fmt.Errorf("%.80q must be a number below 10000", text)
+	ungrouped := thousandsPattern.ReplaceAllString(text, "$1$2")
+	number, err := strconv.ParseFloat(strings.Replace(ungrouped, ",", ".", 1), 64)
+	if err != nil || math.IsNaN(number) || math.Abs(number) > maxNumber {
+		return 0, fmt.Errorf("%.80q must be a number of at most %d", text, maxNumber)
 	}
-	integerPart, fractionPart := groups[1]+groups[2]+groups[3], groups[4]
-	return strconv.ParseFloat(integerPart+"."+fractionPart, 64)
+	return number, nil
 }
 
 func parseBoolean(text string) (bool, error) {
@@ -100,9 +102,17 @@ func validateText(text string, maxLength int) error {
 		if character == unicode.ReplacementChar {
 			return errors.New("contains U+FFFD, which replaces a character that an earlier change of encoding lost; type that character again")
 		}
-		if character != '\n' && unicode.IsControl(character) || unicode.Is(unicode.Noncharacter_Code_Point, character) {
+		if isNonPrinting(character) {
 			return fmt.Errorf("contains the non-printing character %U; remove it", character)
 		}
 	}
 	return nil
+}
+
+func isNonPrinting(character rune) bool {
+	if character == '\n' || character == '\t' {
+		return false
+	}
+	// XML, and so XLSX, cannot hold the last two.
+	return unicode.IsControl(character) || character == '\uFFFE' || character == '\uFFFF'
 }
