@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {advanceTime} from './renderApp';
 
@@ -12,6 +12,6 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 
 /** Replaces the text of the field with this accessibility label. */
 export async function fillField(label: string, text: string): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(RESPONSE_TIME_MS);
 }
