@@ -3,7 +3,6 @@ package app
 import (
 	"context"
 	"sync"
-	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
 
@@ -15,9 +14,10 @@ import (
 )
 
 func (a *App) newGuildHandlers() (httpapi.GuildHandlers, httpapi.LiveHandler) {
-	leaderboards := &leaderboard.Service{Pool: a.Pool, Clock: a.Clock}
+	leaderboards := &leaderboard.Service{Pool: a.Pool, Clock: a.Clock, Cache: leaderboard.NewCache(a.Clock)}
 	hub := a.newHub()
-	bus := realtime.NewBus(a.redis, a.Config.RedisPrefix, a.Logger, hub)
+	// The cache is the first listener, so that a client who refetches after an event misses it.
+	bus := realtime.NewBus(a.redis, a.Config.RedisPrefix, a.Logger, leaderboards.Cache, hub)
 	notifier := guild.NewNotifier(a.Pool, bus, a.Logger)
 	a.Guilds = &guild.Service{Pool: a.Pool, Clock: a.Clock, Limiter: a.limiter, Notifier: notifier}
 
@@ -36,8 +36,6 @@ func (a *App) newHub() *realtime.Hub {
 		FindForbiddenSubscriptions: func(ctx context.Context, subscriptions []realtime.Subscription) (map[realtime.Subscription]bool, error) {
 			return guild.FindForbiddenSubscriptions(ctx, a.Pool, subscriptions)
 		},
-		SubscribeTimeout:    5 * time.Second,
-		RosterCheckInterval: 15 * time.Second,
 	})
 	a.metrics.MustRegister(prometheus.NewGaugeFunc(prometheus.GaugeOpts{
 		Name: "witmark_websocket_connections",

@@ -22,6 +22,7 @@ import (
 type Service struct {
 	Pool  *pgxpool.Pool
 	Clock clock.Clock
+	Cache *Cache
 }
 
 type leaderboardKey struct {
@@ -42,11 +43,11 @@ type version struct {
 // ratings include every attempt that committed before the call. The caller must not modify it.
 func (s *Service) GetLeaderboardJSON(ctx context.Context, userID, guildID uuid.UUID, category api.Category) ([]byte, error) {
 	key := leaderboardKey{guildID: guildID, category: category}
-	_, err := s.readVersion(ctx, userID, key)
+	currentVersion, err := s.readVersion(ctx, userID, key)
 	if err != nil {
 		return nil, err
 	}
-	return s.loadLeaderboardJSON(ctx, key)
+	return s.Cache.getOrLoad(key, currentVersion, func() ([]byte, error) { return s.loadLeaderboardJSON(ctx, key) })
 }
 
 // readVersion is also the access check.

@@ -12,6 +12,7 @@ import (
 
 const (
 	maxMessageBytes      = 4 << 10
+	subscribeTimeout     = 5 * time.Second
 	authorizationTimeout = 5 * time.Second
 )
 
@@ -50,7 +51,7 @@ func (h *Hub) runHandshake(client *connection) {
 
 func (h *Hub) readSubscriber(client *connection) (*subscriber, *closeReason) {
 	client.socket.SetReadLimit(maxMessageBytes)
-	_ = client.socket.SetReadDeadline(time.Now().Add(h.options.SubscribeTimeout))
+	_ = client.socket.SetReadDeadline(time.Now().Add(subscribeTimeout))
 	_, payload, err := client.socket.ReadMessage()
 	if err != nil {
 		return nil, &reasonUnauthorized

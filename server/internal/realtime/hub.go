@@ -15,7 +15,11 @@ import (
 	"witmark/server/internal/clock"
 )
 
-const tokenCheckInterval = time.Second
+const (
+	tokenCheckInterval = time.Second
+	// rosterCheckInterval bounds how long a removed user stays connected if no event arrives.
+	rosterCheckInterval = 15 * time.Second
+)
 
 // Subscription is one user's request for the events of one guild.
 type Subscription struct {
@@ -23,17 +27,13 @@ type Subscription struct {
 	UserID  uuid.UUID
 }
 
-// HubOptions holds the dependencies and the timing of a Hub.
+// HubOptions holds the dependencies of a Hub.
 type HubOptions struct {
 	Tokens *auth.TokenIssuer
 	Clock  clock.Clock
 	Logger *slog.Logger
 	// FindForbiddenSubscriptions returns the set of subscriptions whose user is not in the guild.
 	FindForbiddenSubscriptions func(ctx context.Context, subscriptions []Subscription) (map[Subscription]bool, error)
-	// SubscribeTimeout is how long a new connection may take to send its message.
-	SubscribeTimeout time.Duration
-	// RosterCheckInterval bounds how long a removed user stays connected if no event arrives.
-	RosterCheckInterval time.Duration
 }
 
 // Hub is the Listener that sends events to the WebSockets of this instance. It checks the token and
@@ -74,7 +74,7 @@ func (h *Hub) Run(ctx context.Context) {
 	defer group.Wait()
 	group.Go(func() { h.incomingEvents.Run(ctx) })
 
-	tokenChecks, rosterChecks := time.Tick(tokenCheckInterval), time.Tick(h.options.RosterCheckInterval)
+	tokenChecks, rosterChecks := time.Tick(tokenCheckInterval), time.Tick(rosterCheckInterval)
 	for {
 		select {
 		case <-tokenChecks:
