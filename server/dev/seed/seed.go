@@ -20,7 +20,16 @@ import (
 
 // Run creates the missing accounts and plays the days that each has not played yet, so a second
 // run on the same day changes nothing. The question bank must be imported first.
-func Run(ctx context.Context, pool *pgxpool.Pool, now time.Time) error {
+func Run(ctx context.Context, serverPool *pgxpool.Pool, now time.Time) error {
+	// Sample data can be played again, so its thousands of commits need not wait for the disk.
+	config := serverPool.Config()
+	config.ConnConfig.RuntimeParams["synchronous_commit"] = "off"
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return fmt.Errorf("create connection pool: %w", err)
+	}
+	defer pool.Close()
+
 	for index, profile := range profiles {
 		userID, err := findOrCreateUser(ctx, pool, profile, now)
 		if err != nil {

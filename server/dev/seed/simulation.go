@@ -21,7 +21,7 @@ const (
 	maxPageSize       = 20
 	skillDeviation    = 180
 	recallProbability = 0.88
-	skillBeforeStudy  = 1100
+	skillBeforeStudy  = 1000
 	skillAfterStudy   = 1600
 )
 
@@ -146,19 +146,20 @@ func (s *simulation) chooseOption(ctx context.Context, card api.FeedCard) (int, 
 	var questionRating float64
 	err := s.feed.Pool.QueryRow(ctx, `SELECT correct_index, rating FROM questions WHERE id = $1`, card.QuestionID).
 		Scan(&correctIndex, &questionRating)
-	if err != nil || s.knowsAnswer(card, questionRating) {
+	if err != nil || s.answersCorrectly(card, questionRating) {
 		return correctIndex, err
 	}
 	return (correctIndex + 1) % len(card.Options), nil
 }
 
-// knowsAnswer accumulates expected scores instead of drawing at random, so that even a short
+// answersCorrectly accumulates expected scores instead of drawing at random, so that even a short
 // history shows the profile's skill, whatever the bank holds.
-func (s *simulation) knowsAnswer(card api.FeedCard, questionRating float64) bool {
+func (s *simulation) answersCorrectly(card api.FeedCard, questionRating float64) bool {
 	if card.IsReview {
 		return s.random.Float64() < recallProbability
 	}
-	s.credits[card.Category] += rating.ComputeExpectedScore(s.skills[card.Category], questionRating)
+	knownProbability := rating.ComputeExpectedScore(s.skills[card.Category], questionRating)
+	s.credits[card.Category] += knownProbability + (1-knownProbability)/float64(len(card.Options))
 	if s.credits[card.Category] < 1 {
 		return false
 	}

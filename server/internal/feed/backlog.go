@@ -24,7 +24,8 @@ const selectDueReviewsSQL = `
 const selectOpenedCardsSQL = `
 	WITH backlog AS (
 		SELECT user_id, opened_at AS queued_at, question_id, category
-		FROM feed_cards JOIN questions ON questions.id = question_id WHERE active
+		FROM feed_cards, LATERAL (SELECT category FROM questions WHERE id = question_id AND active LIMIT 1) AS question
+		WHERE opened_at IS NOT NULL
 	)` + selectPendingSQL
 
 func (b *pageBuilder) queueReadBacklog(batch *pgx.Batch, sql string, position backlogPosition, target *[]backlogEntry) {
@@ -40,9 +41,10 @@ func (b *pageBuilder) queueReadBacklog(batch *pgx.Batch, sql string, position ba
 // queueReadBacklogCards reads the cards of questionIDs in order. It omits a card that another
 // request has answered since the backlog was read.
 func (b *pageBuilder) queueReadBacklogCards(batch *pgx.Batch, questionIDs []string, target *[]api.FeedCard) {
+	// The subquery hides the length of $2, so that PostgreSQL reuses one plan for every page.
 	batch.Queue(`
 		SELECT `+questionColumnsSQL+`, review.reps IS NULL, coalesce(review.reps, 0), review.last_review
-		FROM unnest($2::text[]) WITH ORDINALITY AS taken (id, ordinal)
+		FROM unnest((SELECT $2::text[])) WITH ORDINALITY AS taken (id, ordinal)
 		JOIN questions AS question USING (id)
 		LEFT JOIN LATERAL (
 			SELECT due, reps, last_review FROM review_cards WHERE user_id = $1 AND question_id = taken.id LIMIT 1

@@ -12,10 +12,7 @@ import (
 	"witmark/server/internal/postgres"
 )
 
-const (
-	maxPointCount      = 100
-	recentAttemptCount = 20
-)
+const recentAttemptCount = 20
 
 // GetHistory returns the category's rating graph and its last 20 attempts. It reads at most 120
 // attempts, however long the history is.
@@ -31,17 +28,20 @@ func (s *Service) GetHistory(ctx context.Context, userID uuid.UUID, category api
 	return history, nil
 }
 
-// queueReadPoints reads attempts at evenly spaced numbers, from the first to the latest.
+// queueReadPoints reads attempts at 100 evenly spaced numbers, from the first to the latest.
+// LIMIT 1 keeps each an index probe; as a join, PostgreSQL reads the whole history.
 func queueReadPoints(batch *pgx.Batch, userID uuid.UUID, category api.Category, target *[]api.RatingPoint) {
 	batch.Queue(`
 		SELECT attempt_number, rating_after AS rating, first_attempt_rating_after AS first_attempt_rating, rated_at AS at
-		FROM attempts
-		WHERE user_id = $1 AND category = $2 AND attempt_number = ANY (ARRAY(
-			SELECT 1 + point_index * (answered - 1) / ($3 - 1)
-			FROM category_ratings, generate_series(0, $3 - 1) AS point_index
-			WHERE user_id = $1 AND category = $2))
+		FROM (
+			SELECT DISTINCT 1 + point_index * (answered - 1) / 99 AS sampled_number
+			FROM category_ratings, generate_series(0, 99) AS point_index
+			WHERE user_id = $1 AND category = $2
+		) AS sample, LATERAL (
+			SELECT * FROM attempts WHERE user_id = $1 AND category = $2 AND attempt_number = sampled_number LIMIT 1
+		) AS attempt
 		ORDER BY attempt_number`,
-		userID, category, maxPointCount,
+		userID, category,
 	).Query(postgres.CollectWith(target, pgx.RowToStructByName[api.RatingPoint]))
 }
 
