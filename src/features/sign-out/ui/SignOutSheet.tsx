@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useEndSession} from '../../../entities/session';
-import {ConfirmSheet, Notice} from '../../../shared/ui';
+import {ConfirmSheet} from '../../../shared/ui';
 
 interface SignOutSheetProps {
   isVisible: boolean;
