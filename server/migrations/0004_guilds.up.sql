@@ -45,4 +45,9 @@ CREATE TABLE rank_snapshots (
 CREATE VIEW guild_ranks AS
 SELECT guild_id, category, user_id, join_number, rating, answered,
     rank() OVER (PARTITION BY guild_id, category ORDER BY rating DESC) AS rank
-FROM guild_members JOIN category_ratings USING (user_id);
+FROM guild_members,
+    -- ORDER BY keeps this an index lookup per guild member; as a plain join it scans every rating.
+    -- Unlike LIMIT or OFFSET, it still lets a condition on category reach the index.
+    LATERAL (
+        SELECT category, rating, answered FROM category_ratings WHERE user_id = guild_members.user_id ORDER BY category
+    ) AS ratings;
