@@ -4,7 +4,6 @@ package questiontest
 import (
 	"bytes"
 	"fmt"
-	"testing"
 
 	"github.com/stretchr/testify/require"
 
@@ -44,8 +43,7 @@ func NewQuestions(count int) []question.Question {
 }
 
 // NewFile returns questions as an export would write them, in the format of name's extension.
-func NewFile(t testing.TB, name string, questions ...question.Question) spreadsheet.File {
-	t.Helper()
+func NewFile(t require.TestingT, name string, questions ...question.Question) spreadsheet.File {
 	writeSheet, err := spreadsheet.SelectWriter(name)
 	require.NoError(t, err)
 	var content bytes.Buffer
