@@ -33,6 +33,15 @@ test('the phone stays offline across a restart', async ({phone}) => {
 test.describe('the dev panel', () => {
   test.use({viewport: {width: 1440, height: 900}, isMobile: false});
 
+  test('signs in to a test login with one click', async ({page, phone}) => {
+    await phone.launch();
+
+    await page.getByRole('button', {name: 'regular@example.com'}).click();
+
+    const app = page.frameLocator('iframe');
+    await expect(app.getByRole('tab', {name: 'Profile'})).toBeVisible();
+  });
+
   test('shows the latest e-mail code', async ({page, phone, devServer}) => {
     const email = createUniqueEmail();
     await phone.launch();
