@@ -17,7 +17,7 @@ func readXLSX(content []byte, options ReadOptions) ([]Sheet, error) {
 	workbook, err := excelize.OpenReader(bytes.NewReader(content),
 		excelize.Options{UnzipSizeLimit: MaxUnzippedBytes, UnzipXMLSizeLimit: MaxUnzippedBytes})
 	if err != nil {
-		return nil, fmt.Errorf("the file must be an XLSX workbook without a password that unzips to at most %d MiB: %w", MaxUnzippedBytes>>20, err)
+		return nil, fmt.Errorf("the file must be an intact XLSX workbook without a password that unzips to at most %d MiB: %w", MaxUnzippedBytes>>20, err)
 	}
 	defer workbook.Close()
 	if err := verifyChecksums(content); err != nil {

@@ -95,10 +95,10 @@ func TestXLSXPastTheUnzipLimitIsRefused(t *testing.T) {
 	assert.ErrorContains(t, err, "unzip size exceeds")
 }
 
-func TestXLSXWithADamagedSheetIsRefused(t *testing.T) {
+func TestXLSXWithAWrongChecksumIsRefused(t *testing.T) {
 	content := writeCell(t, "bank.xlsx", "Nile")
-	// The compressed data follows the entry's name.
-	content[bytes.Index(content, []byte("sheet1.xml"))+100] ^= 0xFF
+	const zipDirectorySignature, checksumOffset = "PK\x01\x02", 16
+	content[bytes.LastIndex(content, []byte(zipDirectorySignature))+checksumOffset]++
 
 	_, err := readFile("bank.xlsx", content)
 
@@ -108,7 +108,7 @@ func TestXLSXWithADamagedSheetIsRefused(t *testing.T) {
 func TestTextFileNamedXLSXIsRefused(t *testing.T) {
 	_, err := readFile("bank.xlsx", []byte("id,category,topic\n"))
 
-	assert.ErrorContains(t, err, "must be an XLSX workbook")
+	assert.ErrorContains(t, err, "must be an intact XLSX workbook")
 }
 
 func TestXLSXExportWritesConvertibleTextAsStrings(t *testing.T) {
