@@ -1,4 +1,5 @@
 export type {AnswerState} from './model/answerState';
+export {describeRating} from './model/describeResult';
 export {MiniCard} from './ui/art/MiniCard';
 export {TopicArt} from './ui/art/TopicArt';
 export {TopicBackdrop} from './ui/art/TopicBackdrop';

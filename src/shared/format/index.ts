@@ -13,4 +13,4 @@ export {
   formatOrdinal,
   formatPercent,
 } from './numbers';
-export {countCharacters, getInitial, joinSentences} from './text';
+export {countCharacters, getInitial, joinDetails, joinSentences} from './text';

@@ -13,3 +13,8 @@ export function getInitial(text: string): string {
 export function joinSentences(...parts: Array<string | undefined>): string {
   return parts.filter(Boolean).join('. ');
 }
+
+/** Joins the present parts of a caption: "Ancient Rome · Today". */
+export function joinDetails(...parts: Array<string | undefined>): string {
+  return parts.filter(Boolean).join(' · ');
+}

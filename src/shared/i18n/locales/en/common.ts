@@ -25,6 +25,7 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  staleData: 'What you see here may be out of date.',
   linkFailed: 'We couldn’t open that link.',
   duration: {
     minutes: '{{minutes}} min',
