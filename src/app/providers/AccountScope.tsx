@@ -2,6 +2,7 @@ import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
+import {AnswerQueueProvider} from '../../entities/answer-queue';
 import {
   AccountContext,
   createAccount,
@@ -57,7 +58,11 @@ export function AccountScope({
 function UserLoader({children}: {children: ReactNode}): ReactElement {
   const {data: user, error, refetch} = useCurrentUserQuery();
   if (user) {
-    return <AccountSync>{children}</AccountSync>;
+    return (
+      <AnswerQueueProvider>
+        <AccountSync>{children}</AccountSync>
+      </AnswerQueueProvider>
+    );
   }
   return error ? (
     <LaunchErrorScreen error={error} onRetry={refetch} />

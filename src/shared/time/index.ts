@@ -1,2 +1,3 @@
 export * from './serverClock';
 export * from './timezone';
+export * from './useCurrentMinute';

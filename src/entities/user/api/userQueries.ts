@@ -40,6 +40,23 @@ export function invalidateCurrentUser(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({queryKey: CURRENT_USER_KEY});
 }
 
+/** Counts a rated attempt in the cached user. Only a new level needs a request. */
+export function countUserAttempt(queryClient: QueryClient): void {
+  const user = queryClient.setQueryData<User>(
+    CURRENT_USER_KEY,
+    cachedUser =>
+      cachedUser && {
+        ...cachedUser,
+        answered: cachedUser.answered + 1,
+        answersToNextLevel:
+          cachedUser.answersToNextLevel && cachedUser.answersToNextLevel - 1,
+      },
+  );
+  if (user?.answersToNextLevel === 0) {
+    invalidateCurrentUser(queryClient);
+  }
+}
+
 /** A mutation whose response is the changed user, which replaces the cached one. */
 export function useUserMutation<Variables = void>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<{data?: User}>,

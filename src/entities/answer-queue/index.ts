@@ -1,0 +1,15 @@
+export type {AnswerQueue, QueueEvent} from './model/AnswerQueue';
+export {
+  type AttemptEntry,
+  feedCardSchema,
+  type QueueEntry,
+  type Refusal,
+} from './model/entries';
+export {
+  useAnswerQueue,
+  usePendingAnswerCount,
+  useQueueSelector,
+} from './model/queueContext';
+export {NewerFormatError} from './model/queueStorage';
+export {useIsDayComplete, useStreakStatus} from './model/useStreakStatus';
+export {AnswerQueueProvider} from './ui/AnswerQueueProvider';

@@ -1,0 +1,29 @@
+import dayjs from 'dayjs';
+
+import type {Streak} from '../../../shared/api';
+import {useCurrentMinute} from '../../../shared/time';
+import {useStreakQuery} from '../../streak';
+import {useQueueSelector} from './queueContext';
+
+/** The last known streak, with an answer of today that the server has not counted yet. */
+export function useStreakStatus(): Pick<
+  Streak,
+  'currentDays' | 'isTodayComplete'
+> {
+  const {data: streak} = useStreakQuery();
+  const lastAnsweredAt = useQueueSelector(state => state.lastAnsweredAt);
+  const now = dayjs(useCurrentMinute());
+
+  const currentDays = streak?.currentDays ?? 0;
+  if (streak?.isTodayComplete && !now.isAfter(streak.today, 'day')) {
+    return {currentDays, isTodayComplete: true};
+  }
+  return now.isSame(lastAnsweredAt, 'day')
+    ? {currentDays: currentDays + 1, isTodayComplete: true}
+    : {currentDays, isTodayComplete: false};
+}
+
+/** True once the user has answered today, on any device or offline on this one. */
+export function useIsDayComplete(): boolean {
+  return useStreakStatus().isTodayComplete;
+}
