@@ -7,6 +7,7 @@ import (
 
 // A CSV file has no cell types, so a spreadsheet application converts text that resembles a
 // formula, a number or a date. By convention, a leading apostrophe marks such a cell as text.
+// The application keeps the apostrophe in the cell, also if the file is then saved as XLSX.
 const textMarker = "'"
 
 const (
@@ -14,7 +15,9 @@ const (
 	// No application converts longer text to a number or a date.
 	maxValueLength = 70
 
-	month = `(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`
+	month        = `(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)`
+	year         = `(\d{2}|\d{4})`
+	optionalTime = `([ t][\d:]+)?`
 )
 
 var (
@@ -27,7 +30,10 @@ var (
 	convertedPattern = compileAlternatives(
 		`\d{1,2}(-|\. ?)`+month+`(-\d{2,4})?`, // 2-Jan
 		month+`-\d{2}`, // Jan-50
-		`(\d{1,2}[/-]\d{1,2}[/-](\d{2}|\d{4})|\d{2}\.\d{2}\.(\d{2}|\d{4})|\d{4}[/-]\d{1,2}[/-]\d{1,2})([ t][\d:]+)?`, // 01/02/27
+		`\d{1,2}[/-]\d{1,2}[/-]`+year+optionalTime,     // 01/02/27
+		`\d{2}\.\d{2}\.`+year+optionalTime,             // 02.01.2027
+		`\d{4}[/-]\d{1,2}[/-]\d{1,2}`+optionalTime,     // 2027-01-02
+		`\d+:\d{2}:00( [ap]m)?`,                        // 03:01:00, from the ratio 3:1
 		`\d(\.\d+)?E[+-]\d{2,3}`,                       // 1.23E+15
 		`#(NAME\?|VALUE!|REF!|DIV/0!|NUM!|ERROR!|N/A)`, // "-ing" as a formula
 	)

@@ -68,7 +68,7 @@ func TestCSVPastTheColumnLimitIsRefused(t *testing.T) {
 }
 
 func TestCSVFlagsTheResultsOfAConversion(t *testing.T) {
-	for _, text := range []string{"2-Jan", "Jan-50", "02. Jan", "1/2/2027", "02.01.27", "2027-01-02 00:00:00", "1.23E+15", "#NAME?"} {
+	for _, text := range []string{"2-Jan", "Jan-50", "02. Jan", "1/2/2027", "02.01.27", "2027-01-02 00:00:00", "03:01:00 AM", "1.23E+15", "#NAME?"} {
 		assert.True(t, readCSVRows(t, text)[0].GetCell(0).IsConverted, text)
 	}
 }

@@ -90,6 +90,9 @@ func (r *sheetReader) readRows(previousRowCount int, onRow func()) ([]Row, error
 		if err := r.flagConvertedCells(row); err != nil {
 			return nil, fmt.Errorf("row %d: %w", number, err)
 		}
+		for index, cell := range row.Cells {
+			row.Cells[index].Text = removeTextMarker(cell.Text)
+		}
 		if len(row.Cells) > 0 {
 			rows = append(rows, row)
 		}

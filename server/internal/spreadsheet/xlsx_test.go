@@ -83,6 +83,12 @@ func TestXLSXTellsADateFromTheSameTextAcrossEmptyRows(t *testing.T) {
 	}, readRows(t, "bank.xlsx", content))
 }
 
+func TestCSVExportSavedAsXLSXLosesItsTextMarkers(t *testing.T) {
+	rows := readRows(t, "bank.xlsx", newWorkbook(t, map[string]formattedValue{"A1": {"'1/2", "General"}}))
+
+	assert.Equal(t, "1/2", rows[0].GetCell(0).Text)
+}
+
 func TestXLSXPastTheUnzipLimitIsRefused(t *testing.T) {
 	var archive bytes.Buffer
 	writer := zip.NewWriter(&archive)

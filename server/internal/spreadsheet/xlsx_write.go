@@ -4,6 +4,7 @@ import (
 	"errors"
 	"io"
 	"iter"
+	"slices"
 
 	"github.com/xuri/excelize/v2"
 )
@@ -24,7 +25,7 @@ func writeXLSX(output io.Writer, header []string, rows iter.Seq[[]any]) error {
 	rowNumber := 1
 	for values := range rows {
 		rowNumber++
-		if err := stream.SetRow(formatCellName(0, rowNumber), values); err != nil {
+		if err := stream.SetRow(formatCellName(0, rowNumber), escapeTextMarkers(values)); err != nil {
 			return err
 		}
 	}
@@ -32,6 +33,18 @@ func writeXLSX(output io.Writer, header []string, rows iter.Seq[[]any]) error {
 		return err
 	}
 	return workbook.Write(output)
+}
+
+// escapeTextMarkers protects the rare text, such as "'007", whose own apostrophe Read would remove.
+// Other text needs no marker, because an XLSX cell has a type.
+func escapeTextMarkers(values []any) []any {
+	escaped := slices.Clone(values)
+	for index, value := range values {
+		if text, isText := value.(string); isText && removeTextMarker(text) != text {
+			escaped[index] = addTextMarker(text)
+		}
+	}
+	return escaped
 }
 
 // startTextSheet formats the columns as text and writes header as a frozen row.
