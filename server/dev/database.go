@@ -56,8 +56,12 @@ func createDatabase(ctx context.Context, databaseURL string) (*pgxpool.Pool, err
 
 // seedDatabase adds the questions and the test logins that the database lacks.
 func seedDatabase(ctx context.Context, server *app.App) error {
+	server.Logger.Info("adding missing questions and test logins; on a new database this takes several seconds")
 	if _, err := importer.ImportBank(ctx, server.Pool, importer.Options{}); err != nil {
 		return fmt.Errorf("import the question bank: %w", err)
 	}
-	return seed.Run(ctx, server.Pool, server.Clock.Now())
+	if err := seed.Run(ctx, server.Pool, server.Clock.Now()); err != nil {
+		return err
+	}
+	return seed.CreateGuilds(ctx, server.Guilds)
 }

@@ -46,7 +46,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	// Listening first reports an address in use at once. Early requests wait until Run serves them.
-	listener, err := app.Listen("HTTP_ADDR", config.HTTPAddr)
+	listeners, err := app.Listen(config)
 	if err != nil {
 		return err
 	}
@@ -64,7 +64,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	server.Handler = addDevRoutes(server.Handler, devRoutes{clock: clock, standIns: standIns})
-	return server.Run(ctx, listener)
+	return server.Run(ctx, listeners)
 }
 
 func readConfig(standIns *standin.Services) (app.Config, error) {

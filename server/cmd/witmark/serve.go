@@ -9,6 +9,7 @@ import (
 
 	"witmark/server/internal/app"
 	"witmark/server/internal/clock"
+	"witmark/server/internal/redisclient"
 )
 
 func newServeCommand() *cobra.Command {
@@ -27,15 +28,16 @@ func runServer(command *cobra.Command, _ []string) error {
 	}
 	logger := slog.New(slog.NewJSONHandler(command.OutOrStdout(), &slog.HandlerOptions{Level: config.LogLevel}))
 	slog.SetDefault(logger)
+	redisclient.SetLogger(logger)
 	// Store billing is integrated by passing its membership.ReceiptVerifier here.
 	server, err := app.New(command.Context(), config, app.Dependencies{Clock: clock.System{}, Logger: logger})
 	if err != nil {
 		return err
 	}
 	defer server.Close()
-	listener, err := app.Listen("HTTP_ADDR", config.HTTPAddr)
+	listeners, err := app.Listen(config)
 	if err != nil {
 		return err
 	}
-	return server.Run(command.Context(), listener)
+	return server.Run(command.Context(), listeners)
 }

@@ -26,8 +26,8 @@ func validateResponse(request *http.Request, response *Response) error {
 		return err
 	}
 	route, pathParameters, err := router.FindRoute(request)
-	if route == nil && response.Status == http.StatusNotFound {
-		return nil
+	if route == nil && (response.Status == http.StatusNotFound || response.Status == http.StatusBadRequest) {
+		return nil // The contract has no schema for the refusal of a path outside it.
 	}
 	if err != nil {
 		return err

@@ -23,9 +23,12 @@ type Server struct {
 	*app.App
 	*Client
 	// URL has the form http://127.0.0.1:port.
-	URL      string
-	Clock    *testsupport.Clock
-	StandIns *standin.Services
+	URL        string
+	MetricsURL string
+	Clock      *testsupport.Clock
+	StandIns   *standin.Services
+	// StartShutdown acts like SIGTERM, and returns at once.
+	StartShutdown func()
 
 	setup Setup
 }
@@ -61,6 +64,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		},
 	}
 	maps.Copy(setup.Environment, map[string]string{
+		"HTTP_ADDR":         "127.0.0.1:0",
 		"DATABASE_URL":      testsupport.NewDatabaseURL(t),
 		"REDIS_URL":         testsupport.GetRedisURL(),
 		"REDIS_PREFIX":      redisPrefix,
@@ -93,14 +97,16 @@ func startServer(t testing.TB, server *Server) *Server {
 	server.App, err = app.New(t.Context(), config, server.setup.Dependencies)
 	require.NoError(t, err)
 	t.Cleanup(server.Close)
-	listener, err := app.Listen("HTTP_ADDR", "127.0.0.1:0")
+	listeners, err := app.Listen(config)
 	require.NoError(t, err)
-	server.URL = "http://" + listener.Addr().String()
+	server.URL = "http://" + listeners.API.Addr().String()
+	server.MetricsURL = "http://" + listeners.Metrics.Addr().String() + "/metrics"
 	server.Client = &Client{t: t, server: server, httpClient: &http.Client{Transport: &http.Transport{}}}
 
 	ctx, stop := context.WithCancel(context.Background())
+	server.StartShutdown = stop
 	runErrors := make(chan error, 1)
-	go func() { runErrors <- server.Run(ctx, listener) }()
+	go func() { runErrors <- server.Run(ctx, listeners) }()
 	t.Cleanup(func() {
 		// Shutdown waits five seconds for a connection that has not sent a request.
 		server.httpClient.CloseIdleConnections()

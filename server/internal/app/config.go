@@ -1,6 +1,7 @@
 package app
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/url"
@@ -42,6 +43,9 @@ func ParseConfig(environment map[string]string) (Config, error) {
 	}
 	if len(config.TokenSecret) < minTokenSecretLength {
 		return Config{}, fmt.Errorf("TOKEN_SECRET must have at least %d characters", minTokenSecretLength)
+	}
+	if min(config.SignInRateLimits.RequestsPerIPPerHour, config.SignInRateLimits.CodesPerAddressPerHour) < 1 {
+		return Config{}, errors.New("SIGN_IN_REQUESTS_PER_IP_PER_HOUR and SIGN_IN_CODES_PER_ADDRESS_PER_HOUR must be at least 1")
 	}
 	return config, nil
 }

@@ -2,6 +2,7 @@ package app_test
 
 import (
 	"errors"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -22,15 +23,22 @@ func TestParseConfigNamesEveryMissingVariable(t *testing.T) {
 	}
 }
 
-func TestParseConfigRefusesAShortTokenSecret(t *testing.T) {
+func parseConfigWith(variableName, value string) error {
 	environment := map[string]string{}
 	for _, name := range requiredVariables {
-		environment[name] = "short"
+		environment[name] = strings.Repeat("a", 32)
 	}
-
+	environment[variableName] = value
 	_, err := app.ParseConfig(environment)
+	return err
+}
 
-	require.EqualError(t, err, "TOKEN_SECRET must have at least 32 characters")
+func TestParseConfigRefusesAShortTokenSecret(t *testing.T) {
+	require.EqualError(t, parseConfigWith("TOKEN_SECRET", "short"), "TOKEN_SECRET must have at least 32 characters")
+}
+
+func TestParseConfigRefusesARateLimitOfZero(t *testing.T) {
+	require.ErrorContains(t, parseConfigWith("SIGN_IN_REQUESTS_PER_IP_PER_HOUR", "0"), "must be at least 1")
 }
 
 func TestConnectionErrorNamesTheVariableAndItsValue(t *testing.T) {

@@ -139,3 +139,22 @@ func TestFilesOfAnAccountDeletedDuringAnOutageAreDeletedAfterwards(t *testing.T)
 		})
 	}
 }
+
+func TestPlayersAnswerAndReadLeaderboardsDuringAnOutage(t *testing.T) {
+	t.Parallel()
+	for _, variableName := range []string{"REDIS_URL", "SMTP_PORT", "S3_ENDPOINT_URL"} {
+		t.Run(variableName, func(t *testing.T) {
+			server, proxy := newServerWithProxy(t, variableName)
+			server.CreateQuestion()
+			user := server.CreateUser()
+			guild := user.CreateGuild()
+			require.Empty(t, user.GetLeaderboard(guild, api.CategoryHistory))
+			proxy.SetMode(testsupport.ProxyUnresponsive)
+			defer proxy.SetMode(testsupport.ProxyForwarding)
+
+			user.AnswerNewCards(1, testsupport.CorrectIndex)
+
+			server.WaitUntil(func() bool { return len(user.GetLeaderboard(guild, api.CategoryHistory)) == 1 })
+		})
+	}
+}

@@ -22,22 +22,28 @@ const (
 	maxHeaderBytes  = 32 << 10
 )
 
-// Listen opens address, which is the value of the environment variable variableName.
-func Listen(variableName, address string) (net.Listener, error) {
-	listener, err := net.Listen("tcp", address)
-	if err != nil {
-		return nil, fmt.Errorf("cannot listen on %s=%s: %w", variableName, address, err)
-	}
-	return listener, nil
+// Listeners holds the open addresses of an instance.
+type Listeners struct {
+	API, Metrics net.Listener
 }
 
-// Run serves Handler on listener, serves the metrics and runs the jobs. When ctx is canceled, it
-// stops accepting connections and returns once the requests and jobs in progress have finished.
-func (a *App) Run(ctx context.Context, listener net.Listener) error {
-	metricsListener, err := Listen("METRICS_ADDR", a.Config.MetricsAddr)
+// Listen opens HTTP_ADDR and METRICS_ADDR.
+func Listen(config Config) (Listeners, error) {
+	apiListener, err := net.Listen("tcp", config.HTTPAddr)
 	if err != nil {
-		return err
+		return Listeners{}, fmt.Errorf("cannot listen on HTTP_ADDR=%s: %w", config.HTTPAddr, err)
 	}
+	metricsListener, err := net.Listen("tcp", config.MetricsAddr)
+	if err != nil {
+		_ = apiListener.Close()
+		return Listeners{}, fmt.Errorf("cannot listen on METRICS_ADDR=%s: %w", config.MetricsAddr, err)
+	}
+	return Listeners{API: apiListener, Metrics: metricsListener}, nil
+}
+
+// Run serves Handler and the metrics, and runs the jobs. When ctx is canceled, it stops accepting
+// connections and returns once the requests and jobs in progress have finished.
+func (a *App) Run(ctx context.Context, listeners Listeners) error {
 	metricsMux := http.NewServeMux()
 	metricsMux.Handle("GET /metrics", promhttp.HandlerFor(a.metrics, promhttp.HandlerOpts{}))
 
@@ -46,14 +52,14 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	backgroundCtx, stopBackgroundTasks := context.WithCancel(context.WithoutCancel(ctx))
 	group.Go(func() error {
 		defer stopBackgroundTasks()
-		return a.serveHTTP(ctx, listener, a.Handler)
+		return a.serveHTTP(ctx, listeners.API, a.Handler)
 	})
-	group.Go(func() error { return a.serveHTTP(ctx, metricsListener, metricsMux) })
+	group.Go(func() error { return a.serveHTTP(ctx, listeners.Metrics, metricsMux) })
 	group.Go(func() error { return a.queue.Run(ctx, a.Jobs) })
 	for _, task := range a.backgroundTasks {
 		group.Go(func() error { return task(backgroundCtx) })
 	}
-	a.Logger.Info("listening", "http_addr", listener.Addr().String(), "metrics_addr", metricsListener.Addr().String())
+	a.Logger.Info("listening", "http_addr", listeners.API.Addr().String(), "metrics_addr", listeners.Metrics.Addr().String())
 	return group.Wait()
 }
 

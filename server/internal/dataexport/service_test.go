@@ -117,3 +117,27 @@ func TestJobsDeleteTheExportAfter24Hours(t *testing.T) {
 	require.Empty(t, server.ListObjectKeys())
 	require.Empty(t, testsupport.ListValues[string](t, server.Pool, `SELECT status FROM data_exports`))
 }
+
+func TestEverySectionHasTheUsersRows(t *testing.T) {
+	t.Parallel()
+	server := newServer(t)
+	server.CreateBank(2)
+
+	sections := apitest.Decode[document](downloadNewExport(t, server.CreateUserWithAllData("ada@example.com")))
+
+	for tableName, rows := range sections {
+		require.NotEmpty(t, rows, "table=%s", tableName)
+	}
+}
+
+func TestExportHasNoRowOfAnotherUser(t *testing.T) {
+	t.Parallel()
+	server := newServer(t)
+	server.CreateBank(2)
+	user := server.CreateUser()
+	expected := apitest.Decode[document](downloadNewExport(t, user))
+
+	server.CreateUserWithAllData("grace@example.com")
+
+	require.Equal(t, expected, apitest.Decode[document](downloadNewExport(t, user)))
+}

@@ -3,6 +3,8 @@ package ratelimit
 
 import (
 	"context"
+	"crypto/sha256"
+	"fmt"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
@@ -61,7 +63,9 @@ func (l *Limiter) countEvents(ctx context.Context, rule Rule, subject string, ev
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	limit := redis_rate.Limit{Rate: rule.Count, Burst: rule.Count, Period: rule.Period}
-	result, err := l.limiter.AllowN(ctx, l.keyPrefix+":"+rule.Name+":"+subject, limit, eventCount)
+	// Hashing keeps e-mail and IP addresses out of the key names.
+	key := fmt.Sprintf("%s:%s:%x", l.keyPrefix, rule.Name, sha256.Sum256([]byte(subject)))
+	result, err := l.limiter.AllowN(ctx, key, limit, eventCount)
 	if err != nil {
 		return nil, apperror.NewUnavailable("the rate limiter", err)
 	}

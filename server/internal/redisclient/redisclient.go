@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -24,4 +25,16 @@ func Connect(ctx context.Context, redisURL string) (*redis.Client, error) {
 		return nil, errors.Join(fmt.Errorf("ping Redis: %w", err), client.Close())
 	}
 	return client, nil
+}
+
+// SetLogger sends go-redis's own messages, which report connection failures, to logger. It applies to
+// the whole process.
+func SetLogger(logger *slog.Logger) {
+	redis.SetLogger(redisLogger{logger})
+}
+
+type redisLogger struct{ logger *slog.Logger }
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, args...))
 }
