@@ -1,5 +1,6 @@
 export * from './api/ratingQueries';
 export {categories, categoryIcons} from './model/categories';
+export * from './model/categoryRatings';
 export {describeNextTier} from './model/describeNextTier';
 export {
   getNextTierProgress,

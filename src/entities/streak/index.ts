@@ -1,4 +1,6 @@
 export {invalidateStreak, useStreakQuery} from './api/streakQueries';
-export {describeStreak} from './model/describeStreak';
+export * from './model/describeStreak';
+export {MiniCalendar} from './ui/MiniCalendar';
 export {StreakFlame} from './ui/StreakFlame';
 export {StreakPill} from './ui/StreakPill';
+export {StreakSheet} from './ui/StreakSheet';

@@ -1,12 +1,5 @@
 export {usePhotoUri} from './api/photoQueries';
-export {
-  invalidateCurrentUser,
-  useCurrentUser,
-  useCurrentUserQuery,
-  useSetDisplayName,
-  useUpdateUser,
-  useUserMutation,
-} from './api/userQueries';
+export * from './api/userQueries';
 export {useTimezoneSync} from './model/useTimezoneSync';
 export {
   ANSWERS_PER_LEVEL,

@@ -1,7 +1,85 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
-import {Screen} from '../../shared/ui';
+import {categoryArtKeys} from '../../../assets/topics';
+import {TopicBackdrop} from '../../entities/question';
+import {
+  formatRating,
+  invalidateRatings,
+  isRated,
+  useRatingHistoryQuery,
+  useRatingsQuery,
+} from '../../entities/rating';
+import {joinDetails} from '../../shared/format';
+import type {ProfileStackRoutes} from '../../shared/navigation';
+import {categoryPalettes, createGradient} from '../../shared/theme';
+import {
+  CollapsingHeaderScreen,
+  IconButton,
+  QueryContent,
+  Text,
+} from '../../shared/ui';
+import {HistoryCards} from './components/HistoryCards';
+import {HistorySkeleton} from './components/HistorySkeleton';
+import {RatingHeader} from './components/RatingHeader';
+import {useStyleSheet} from './styles';
 
-export function CategoryDetailScreen(): ReactElement {
-  return <Screen />;
+export function CategoryDetailScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<ProfileStackRoutes, 'CategoryDetail'>): ReactElement {
+  const {category} = route.params;
+  const {t} = useTranslation();
+  const styles = useStyleSheet();
+  const queryClient = useQueryClient();
+  const {data: ratings} = useRatingsQuery();
+  const historyQuery = useRatingHistoryQuery(category);
+  const entry = ratings?.find(rating => rating.category === category);
+  const title = t(`categories.${category}`);
+  const {dark} = categoryPalettes[category];
+  return (
+    <CollapsingHeaderScreen
+      bar={{
+        button: (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+            isOnStage
+          />
+        ),
+        title,
+        subtitle:
+          entry && isRated(entry)
+            ? joinDetails(formatRating(t, entry), t(`tiers.${entry.tier}`))
+            : undefined,
+        gradient: createGradient([dark, dark]),
+      }}
+      headerColor={dark}
+      backdrop={
+        <TopicBackdrop
+          artKey={categoryArtKeys[category]}
+          category={category}
+          style={styles.backdrop}
+        />
+      }
+      heading={
+        <Text role="heading" variant="heading" color="onStage">
+          {title}
+        </Text>
+      }
+      header={<RatingHeader entry={entry} />}
+      onRefresh={() => invalidateRatings(queryClient)}>
+      <QueryContent
+        query={historyQuery}
+        skeleton={<HistorySkeleton />}
+        errorMessage={t('profile.history.loadFailed')}>
+        {history => (
+          <HistoryCards category={category} entry={entry} history={history} />
+        )}
+      </QueryContent>
+    </CollapsingHeaderScreen>
+  );
 }

@@ -14,6 +14,7 @@ import {
   type TopicAccuracy,
   useApi,
 } from '../../../shared/api';
+import {getTierForRating} from '../model/tiers';
 
 const RATINGS_KEY = 'ratings';
 
@@ -75,4 +76,19 @@ export function useTopicAccuracyQuery(
 /** Marks the ratings, with every history and report, as stale. */
 export function invalidateRatings(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({queryKey: [RATINGS_KEY]});
+}
+
+/** Writes an attempt's rating into the cached list, without a request. */
+export function setCachedRating(
+  queryClient: QueryClient,
+  category: Category,
+  rating: number,
+): void {
+  queryClient.setQueryData<CategoryRating[]>([RATINGS_KEY], ratings =>
+    ratings?.map(entry =>
+      entry.category === category
+        ? {...entry, rating, tier: getTierForRating(rating)}
+        : entry,
+    ),
+  );
 }

@@ -2,8 +2,9 @@ import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {usePendingAnswerCount} from '../../../entities/answer-queue';
 import {useEndSession} from '../../../entities/session';
-import {ConfirmSheet} from '../../../shared/ui';
+import {ConfirmSheet, Notice} from '../../../shared/ui';
 
 interface SignOutSheetProps {
   isVisible: boolean;
@@ -16,6 +17,7 @@ export function SignOutSheet({
   onDismiss,
 }: SignOutSheetProps): ReactElement {
   const {t} = useTranslation();
+  const pendingAnswerCount = usePendingAnswerCount();
   const signOut = useMutation({mutationFn: useEndSession()});
 
   function handleDismiss(): void {
@@ -35,7 +37,18 @@ export function SignOutSheet({
       isConfirming={signOut.isPending}
       errorMessage={signOut.isError ? t('sideMenu.signOut.failed') : null}
       onConfirm={signOut.mutate}
-      onDismiss={handleDismiss}
-    />
+      onDismiss={handleDismiss}>
+      {pendingAnswerCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t('sideMenu.signOut.pendingTitle', {
+            count: pendingAnswerCount,
+          })}
+          message={t('sideMenu.signOut.pendingMessage', {
+            count: pendingAnswerCount,
+          })}
+        />
+      )}
+    </ConfirmSheet>
   );
 }

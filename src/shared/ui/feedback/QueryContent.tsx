@@ -40,7 +40,7 @@ export function QueryContent<Data>({
         <Notice
           tone="warning"
           title={describeFailure(t, error).title}
-          message={t('profile.staleData')}>
+          message={t('common.staleData')}>
           <Button
             kind="secondary"
             size="small"

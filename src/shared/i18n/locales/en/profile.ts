@@ -6,7 +6,6 @@ export const profile = {
   topLevel: 'Top level',
   answeredCount: '{{answered}} answered',
   loadFailed: 'We couldn’t load your ratings.',
-  staleData: 'What you see here may be out of date.',
   radarLabel:
     'Chart of your ratings in every subject. The list below has each one.',
   blank: {
@@ -45,6 +44,7 @@ export const profile = {
     correct: 'Correct',
     wrong: 'Wrong',
     hint: 'Shows the explanation',
+    ratingAfter: 'Took your rating to {{rating}}',
     revised:
       'The options have changed since you answered, so your pick isn’t shown.',
   },

@@ -4,8 +4,8 @@ export const streak = {
   length_other: '{{count}}-day streak',
   today: {
     complete: 'Today is done',
-    extend: 'Answer one challenge today to keep it going',
-    start: 'Answer one challenge today to start one',
+    extend: 'One answer today keeps it',
+    start: 'One answer today starts it',
   },
   calendarTitle: 'Last {{weekCount}} weeks',
   longest_one: 'Longest: {{count}} day',
@@ -13,5 +13,7 @@ export const streak = {
   week_zero: 'Week of {{date}}: not played',
   week_one: 'Week of {{date}}: played on {{weekdays}}',
   week_other: 'Week of {{date}}: played on {{weekdays}}',
+  hint: 'Shows the calendar',
+  loadFailed: 'We couldn’t load your streak',
   play: 'Play today’s challenge',
 } as const;

@@ -1,0 +1,60 @@
+import {createSampleRatings, createSampleStreak} from '../../samples/ratings';
+import {createProfileTabState} from '../../testing/navigationStates';
+import type {AppScenario, Scenario} from '../scenario';
+import {createProfileScenario} from './profile/createProfileScenario';
+import {disconnectRoute} from './profile/disconnectRoute';
+
+const longest: Omit<AppScenario, 'name'> = {
+  user: {
+    displayName: 'maya_krishnamurthy88',
+    level: 99,
+    answered: 12862,
+    answersToNextLevel: null,
+  },
+  setUp: ({account}) => {
+    account.ratings.categoryRatings = createSampleRatings({
+      physical_sciences: [2480, 5000],
+      psychology_and_social_sciences: [2214, 1240],
+    });
+    account.ratings.streak = {
+      ...createSampleStreak(false),
+      currentDays: 365,
+      longestDays: 365,
+    };
+  },
+};
+
+const sampleScenarios: AppScenario[] = [
+  {name: 'profile/usual'},
+  {name: 'profile/scrolled', steps: [{action: 'scrollToEnd'}]},
+  {name: 'profile/streak', steps: [{action: 'press', name: 'streak'}]},
+  {
+    name: 'profile/streak-today-open',
+    setUp: ({account}) => (account.ratings.streak = createSampleStreak(false)),
+    steps: [{action: 'press', name: 'streak'}],
+  },
+  {
+    name: 'profile/streak-error',
+    setUp: ({api}) => api.refuseRoute('GET /streak', 'internal_error'),
+  },
+  {name: 'profile/loading', setUp: ({api}) => api.stallRoute('GET /ratings')},
+  {
+    name: 'profile/error',
+    setUp: ({api}) => api.refuseRoute('GET /ratings', 'internal_error'),
+  },
+  {
+    name: 'profile/offline',
+    setUp: ({api}) => disconnectRoute(api, 'GET /ratings'),
+  },
+  {...longest, name: 'profile/longest'},
+  {
+    ...longest,
+    name: 'profile/longest-rows',
+    steps: [{action: 'scrollToText', text: 'Psychology and'}],
+  },
+];
+
+export const scenarios: Scenario[] = [
+  {name: 'profile/fresh', initialNavigationState: createProfileTabState()},
+  ...sampleScenarios.map(createProfileScenario),
+];

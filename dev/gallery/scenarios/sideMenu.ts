@@ -1,0 +1,36 @@
+import {createProfileTabState} from '../../testing/navigationStates';
+import type {AppScenario, Scenario, Step} from '../scenario';
+import {createProfileScenario} from './profile/createProfileScenario';
+
+const openMenu: Step = {action: 'press', name: 'Open menu'};
+
+const sampleScenarios: AppScenario[] = [
+  {
+    name: 'menu/member',
+    user: {isMember: true, memberNumber: 1042},
+    steps: [openMenu],
+  },
+  {
+    name: 'menu/lapsed-longest',
+    user: {
+      displayName: 'maya_krishnamurthy88',
+      memberNumber: 1234567,
+      level: 99,
+      answersToNextLevel: null,
+    },
+    steps: [openMenu],
+  },
+  {
+    name: 'menu/sign-out',
+    steps: [openMenu, {action: 'press', name: 'Sign out'}],
+  },
+];
+
+export const scenarios: Scenario[] = [
+  ...sampleScenarios.map(createProfileScenario),
+  {
+    name: 'menu/fresh',
+    initialNavigationState: createProfileTabState(),
+    steps: [openMenu],
+  },
+];

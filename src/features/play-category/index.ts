@@ -1,0 +1,1 @@
+export {PlayCategoryButton} from './ui/PlayCategoryButton';

@@ -1,0 +1,5 @@
+import {createRequiredContext} from '../../../shared/context';
+
+export const [OpenSideMenuContext, useOpenSideMenu] = createRequiredContext<
+  () => void
+>('OpenSideMenuContext');

@@ -1,0 +1,35 @@
+import {defineStyles} from '../../shared/theme';
+
+export const useStyleSheet = defineStyles(
+  ({colors, formGutter, gutter, isCompact, radii, spacing}) => ({
+    content: {flexGrow: 1},
+    rows: {padding: formGutter - spacing.md},
+    lastRows: {marginTop: 'auto'},
+    section: {
+      marginHorizontal: formGutter,
+      paddingTop: gutter,
+      borderTopWidth: 1,
+      borderTopColor: colors.surfaceMuted,
+    },
+    tiles: {
+      flexDirection: 'row',
+      gap: spacing.sm,
+      marginTop: gutter - spacing.xs,
+    },
+    tile: {
+      flex: 1,
+      alignItems: 'center',
+      paddingVertical: gutter - spacing.xs,
+      borderRadius: radii.button,
+      backgroundColor: colors.background,
+    },
+    tileRating: {marginTop: isCompact ? spacing.xs : spacing.sm},
+    footer: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingBottom: spacing.md,
+    },
+    footerTexts: {flex: 1},
+  }),
+);
