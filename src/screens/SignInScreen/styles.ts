@@ -6,14 +6,13 @@ export const useSignInStyles = defineStyles(
     hero: {flexGrow: 1, overflow: 'hidden'},
     curve: {height: isCompact ? 28 : 44, marginBottom: -1},
     body: {
-      gap: isCompact ? spacing.sm : spacing.xxs,
       paddingHorizontal: formGutter,
     },
     pitch: {
       alignItems: 'center',
       gap: isCompact ? spacing.xxs : 6,
       paddingTop: isCompact ? 0 : spacing.md,
-      paddingBottom: isCompact ? spacing.xs : spacing.xxxl,
+      paddingBottom: isCompact ? spacing.md : spacing.xxxl,
     },
     brand: {
       flexDirection: 'row',
@@ -21,6 +20,9 @@ export const useSignInStyles = defineStyles(
       gap: spacing.md,
       marginBottom: isCompact ? spacing.xs : 10,
     },
+    legal: {paddingVertical: isCompact ? 14 : spacing.lg},
+    // The links' touch targets overlap the padding, so wrapped lines stay close.
+    legalLinks: {marginVertical: -14},
     legalRow: {
       maxWidth: '100%',
       flexDirection: 'row',

@@ -1,88 +1,79 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type ViewStyle,
-} from 'react-native';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {MiniCard} from '../../../entities/question';
 import {Entrance, Rays} from '../../../shared/ui';
 
-const SIDE_CARD_SCALE = 0.845;
+/** The cards are laid out for an area of this size, then scaled to the real one. */
+const FULL_WIDTH = 390;
+const FULL_HEIGHT = 310;
 
-function getSideCardStyle(
-  direction: -1 | 1,
-  centerCardWidth: number,
-): ViewStyle {
-  return {
-    position: 'absolute',
-    transform: [
-      {translateX: direction * centerCardWidth * 0.79},
-      {translateY: centerCardWidth * 0.23},
-      {rotate: `${direction * 13}deg`},
-    ],
-  };
-}
-
-/** Three sample cards, as large as the available space allows. */
 export function CardFan(): ReactElement {
   const {t} = useTranslation();
-  const [cardWidth, setCardWidth] = useState(0);
+  const [scale, setScale] = useState(1);
 
   function fitCards({nativeEvent: {layout}}: LayoutChangeEvent): void {
-    setCardWidth(
-      Math.round(Math.min(layout.width * 0.47, layout.height * 0.56)),
-    );
+    setScale(Math.min(layout.width / FULL_WIDTH, layout.height / FULL_HEIGHT));
   }
 
   return (
     <View aria-hidden onLayout={fitCards} style={styles.area}>
       <Rays color="stageGlow" />
-      {cardWidth > 0 && (
+      <View style={[styles.canvas, {transform: [{scale}]}]}>
         <Entrance
           fromScale={0.85}
           fromOffsetY={24}
           spring="celebration"
-          style={styles.fan}>
+          style={StyleSheet.absoluteFill}>
           <MiniCard
             artKey="baking"
             category="food_and_drink"
             tier="easy"
             topic={t('signIn.sampleTopics.baking')}
-            width={cardWidth * SIDE_CARD_SCALE}
-            style={getSideCardStyle(-1, cardWidth)}
+            width={152}
+            style={styles.leftCard}
           />
           <MiniCard
             artKey="jazz-and-blues"
             category="music"
             tier="expert"
             topic={t('signIn.sampleTopics.jazz')}
-            width={cardWidth * SIDE_CARD_SCALE}
-            style={getSideCardStyle(1, cardWidth)}
+            width={152}
+            style={styles.rightCard}
           />
           <MiniCard
             artKey="astronomy"
             category="physical_sciences"
             tier="legendary"
             topic={t('signIn.sampleTopics.astronomy')}
-            width={cardWidth}
+            width={180}
+            style={styles.centerCard}
           />
         </Entrance>
-      )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: {flexGrow: 1, minHeight: 170},
-  fan: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: '4%',
-    left: 0,
+  area: {
+    flexGrow: 1,
+    minHeight: 120,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  canvas: {position: 'absolute', width: FULL_WIDTH, height: FULL_HEIGHT},
+  leftCard: {
+    position: 'absolute',
+    top: 78,
+    left: -22,
+    transform: [{rotate: '-13deg'}],
+  },
+  rightCard: {
+    position: 'absolute',
+    top: 78,
+    right: -22,
+    transform: [{rotate: '13deg'}],
+  },
+  centerCard: {position: 'absolute', top: 16, left: 105},
 });

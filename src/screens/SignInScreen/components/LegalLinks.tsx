@@ -11,11 +11,11 @@ export function LegalLinks(): ReactElement {
   const {config} = useServices();
   const openUrl = useOpenUrl();
   return (
-    <View style={styles.legalRow}>
+    <View style={[styles.legalRow, styles.legal]}>
       <Text variant="caption" color="textSecondary" align="center">
         {t('signIn.legal.intro')}
       </Text>
-      <View style={styles.legalRow}>
+      <View style={[styles.legalRow, styles.legalLinks]}>
         <TextLink
           label={t('signIn.legal.terms')}
           onPress={() => openUrl(config.termsUrl)}

@@ -35,6 +35,9 @@ const styles = StyleSheet.create({
   target: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    // The target may be wider than a short label without spreading the row.
+    paddingHorizontal: 6,
+    marginHorizontal: -6,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,5 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import {Text} from '../content/Text';
 import {useHaptic} from '../feedback/useHaptic';
 import {Shake} from '../motion/Shake';
@@ -26,6 +32,11 @@ const keyboardProps: Record<CodeKind, TextInputProps> = {
   alphanumeric: {
     autoCapitalize: 'characters',
     autoComplete: 'off',
+    // Each is the platform's Latin keyboard without word suggestions.
+    keyboardType: Platform.select({
+      ios: 'ascii-capable',
+      android: 'visible-password',
+    }),
     returnKeyType: 'go',
   },
 };

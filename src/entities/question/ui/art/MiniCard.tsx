@@ -13,8 +13,6 @@ interface MiniCardProps extends TopicArtProps {
   width: number;
 }
 
-const MIN_WIDTH_FOR_LARGE_TOPIC = 140;
-
 /** A decorative miniature of a closed card. */
 export function MiniCard({
   artKey,
@@ -39,8 +37,7 @@ export function MiniCard({
       <TopicArt artKey={artKey} category={category} />
       <View style={styles.caption}>
         <Text
-          variant={width < MIN_WIDTH_FOR_LARGE_TOPIC ? 'label' : 'subheading'}
-          font="displayBold"
+          variant="subheading"
           color="onStage"
           allowFontScaling={false}
           numberOfLines={1}>
