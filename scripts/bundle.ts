@@ -18,7 +18,8 @@ function buildBundle(platform: string, bundlePath: string): string[] {
   const sourceMapPath = `${bundlePath}.map`;
   execSync(
     `react-native bundle --entry-file index.js --platform ${platform} --dev false --minify false ` +
-      `--bundle-output ${bundlePath} --sourcemap-output ${sourceMapPath}`,
+      `--bundle-output ${bundlePath} --sourcemap-output ${sourceMapPath} ` +
+      `--assets-dest ${outputDirectory}/${platform}`,
     {stdio: ['ignore', 'ignore', 'inherit']},
   );
   const sourceMap: {sources: string[]} = JSON.parse(

@@ -8,6 +8,7 @@ const serverPort = process.env.HTTP_ADDR?.split(':').at(-1);
 console.log(`
 Preview  http://localhost:${metroPort}${getPreviewPath(serverPort)}
 Gallery  http://localhost:${metroPort}/gallery
+Set RCT_METRO_PORT or HTTP_ADDR to use other ports.
 `);
 
 // Each process reports its own start-up error, such as a port in use.
