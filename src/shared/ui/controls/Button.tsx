@@ -32,10 +32,13 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const {colors, gradients, radii, isCompact} = useTheme();
+  const {colors, gradients, radii, sizes, isCompact} = useTheme();
   const styles = useStyleSheet();
   const {shape, face, edge, content} = getButtonAppearance(kind, isDisabled);
   const isSmall = size === 'small' || shape === 'ghost';
+  const totalHeight = isSmall
+    ? sizes.touchTarget + edgeHeights.ghost
+    : sizes.button + edgeHeights.filled;
   return (
     <RaisedPressable
       aria-label={accessibilityLabel}
@@ -45,11 +48,14 @@ export function Button({
       edgeColor={colors[edge]}
       edgeHeight={edgeHeights[shape]}
       radius={radii.button}
-      style={[isSmall ? styles.small : styles.regular, style]}
+      style={style}
       faceStyle={[
         styles.face,
         shape === 'outlined' && styles.outlined,
-        {backgroundColor: colors[face]},
+        {
+          minHeight: totalHeight - edgeHeights[shape],
+          backgroundColor: colors[face],
+        },
       ]}>
       {face === 'gold' && <LinearFill gradient={gradients.gold} />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
@@ -65,9 +71,7 @@ export function Button({
   );
 }
 
-const useStyleSheet = defineStyles(({colors, sizes, spacing}) => ({
-  regular: {minHeight: sizes.button + edgeHeights.filled},
-  small: {minHeight: sizes.touchTarget + edgeHeights.ghost},
+const useStyleSheet = defineStyles(({colors, spacing}) => ({
   face: {
     flexDirection: 'row',
     alignItems: 'center',

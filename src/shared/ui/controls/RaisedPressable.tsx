@@ -59,14 +59,9 @@ export function RaisedPressable({
           {top: edgeHeight, borderRadius: radius, backgroundColor: edgeColor},
         ]}
       />
-      <Animated.View
-        style={[styles.face, {borderRadius: radius}, faceStyle, pressStyle]}>
+      <Animated.View style={[{borderRadius: radius}, faceStyle, pressStyle]}>
         {children}
       </Animated.View>
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  face: {flexGrow: 1},
-});

@@ -87,6 +87,7 @@ const useStyleSheet = defineStyles(
     singleLineInput: {
       flex: 1,
       minWidth: 0,
+      paddingRight: spacing.xs,
       alignSelf: 'stretch',
       fontFamily: fonts.displayBold,
       fontSize: typography.subheading.fontSize,
