@@ -1,14 +1,17 @@
 package realtime_test
 
 import (
+	"context"
 	"net/http"
 	"net/url"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"witmark/server/api"
 	"witmark/server/dev/apitest"
+	"witmark/server/internal/realtime"
 	"witmark/server/internal/testsupport"
 )
 
@@ -154,4 +157,21 @@ func TestLeaderboardsOnAnotherInstanceStayCurrentWhileRedisIsDown(t *testing.T) 
 			require.Empty(t, c.viewer.GetLeaderboard(c.guild, api.CategoryHistory))
 		})
 	}
+}
+
+func TestALargeBacklogTellsEverySubscriberToRefetch(t *testing.T) {
+	t.Parallel()
+	c := startCluster(t)
+	socket := c.viewer.SubscribeAfterQueuedEvents(c.guild)
+	client, _ := testsupport.NewRedis(t)
+	bus := realtime.NewBus(client, c.ownerServer.Config.RedisPrefix, c.ownerServer.Logger)
+	for range 10_001 {
+		bus.Publish(realtime.Event{GuildID: uuid.New()})
+	}
+	canceledCtx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	bus.Run(canceledCtx) // Sends the backlog and returns.
+
+	require.Equal(t, api.LiveEvent{Type: api.LiveEventTypeGuildChanged, GuildID: c.guild.ID}, socket.ReadEvent())
 }
