@@ -11,6 +11,7 @@ import (
 	"witmark/server/api"
 	"witmark/server/dev/apitest"
 	"witmark/server/dev/seed"
+	"witmark/server/internal/question/importer"
 )
 
 func startSeededServer(t *testing.T, questionsPerCategory int) *apitest.Server {
@@ -33,7 +34,10 @@ func hashAttempts(t *testing.T, server *apitest.Server) string {
 
 func TestLogins(t *testing.T) {
 	t.Parallel()
-	server := startSeededServer(t, 100)
+	server := apitest.NewServer(t)
+	_, err := importer.ImportBank(t.Context(), server.Pool, importer.Options{})
+	require.NoError(t, err)
+	require.NoError(t, seed.Run(t.Context(), server.Pool, server.Clock.Now()))
 	regular := signIn(server, "regular@example.com")
 
 	t.Run("new has no display name", func(t *testing.T) {

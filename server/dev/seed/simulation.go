@@ -116,7 +116,9 @@ func (s *simulation) answerDueReviews(ctx context.Context) error {
 }
 
 func (s *simulation) answerNewCards(ctx context.Context, count int, filter *api.Category) error {
-	page, err := s.feed.GetPage(ctx, s.userID, api.GetFeedParams{Count: new(count + 1), Category: filter, NewOnly: new(true)})
+	// The spare cards replace those of unplayedCategory.
+	pageSize := min(2*count, maxPageSize)
+	page, err := s.feed.GetPage(ctx, s.userID, api.GetFeedParams{Count: &pageSize, Category: filter, NewOnly: new(true)})
 	if err != nil {
 		return err
 	}

@@ -86,6 +86,7 @@ func measureImprovedShare(t *testing.T, scenario scenario, skillGain float64) fl
 func TestSimulatedConstantSkillReadsImprovedInAtMost6Percent(t *testing.T) {
 	for _, scenario := range slices.Concat(largeBankScenarios, smallBankScenarios) {
 		t.Run(fmt.Sprintf("%+v", scenario), func(t *testing.T) {
+			t.Parallel()
 			assert.LessOrEqual(t, measureImprovedShare(t, scenario, 0), 0.06)
 		})
 	}
@@ -94,6 +95,7 @@ func TestSimulatedConstantSkillReadsImprovedInAtMost6Percent(t *testing.T) {
 func TestSimulated300PointGainReadsImprovedInAtLeast70Percent(t *testing.T) {
 	for _, scenario := range largeBankScenarios {
 		t.Run(fmt.Sprintf("%+v", scenario), func(t *testing.T) {
+			t.Parallel()
 			assert.GreaterOrEqual(t, measureImprovedShare(t, scenario, 300), 0.70)
 		})
 	}
@@ -102,6 +104,7 @@ func TestSimulated300PointGainReadsImprovedInAtLeast70Percent(t *testing.T) {
 func TestSimulatedGainInASmallBankReadsImprovedFarMoreOftenThanConstantSkill(t *testing.T) {
 	for _, scenario := range smallBankScenarios {
 		t.Run(fmt.Sprintf("%+v", scenario), func(t *testing.T) {
+			t.Parallel()
 			assert.Greater(t, measureImprovedShare(t, scenario, 300), 5*measureImprovedShare(t, scenario, 0))
 		})
 	}
