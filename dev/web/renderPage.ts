@@ -3,6 +3,7 @@ import {AppRegistry} from 'react-native';
 
 import {name as appName} from '../../app.json';
 import {fonts} from '../../src/shared/theme';
+import {matchPhoneDrags} from './matchPhoneDrags';
 
 const iconFontDirectory =
   'node_modules/@react-native-vector-icons/material-design-icons/fonts';
@@ -14,6 +15,7 @@ async function loadFont(directory: string, family: string): Promise<void> {
 
 /** Renders `element` after the fonts load, so that text is measured once. */
 export async function renderPage(element: ReactElement): Promise<void> {
+  matchPhoneDrags();
   await Promise.all([
     ...Object.values(fonts).map(family => loadFont('assets/fonts', family)),
     loadFont(iconFontDirectory, 'MaterialDesignIcons'),
