@@ -1,0 +1,5 @@
+export {
+  useInvitationListener,
+  useOpenPendingInvitation,
+} from './hooks/useInvitationLinks';
+export {invitationSlice} from './model/invitationSlice';
