@@ -1,4 +1,6 @@
 version: '2'
+run:
+  build-tags: [s3server]
 linters:
   default: standard
   enable:
