@@ -18,14 +18,26 @@ import {getTierForRating} from '../model/tiers';
 
 const RATINGS_KEY = 'ratings';
 
-/** All 22 categories, in display order. */
-export function useRatingsQuery(): UseQueryResult<CategoryRating[]> {
+/** All 22 categories in display order, or the part of them that `select` returns. */
+export function useRatingsQuery<Data = CategoryRating[]>(
+  select?: (ratings: CategoryRating[]) => Data,
+): UseQueryResult<Data> {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
     queryKey: [RATINGS_KEY],
     queryFn: async () => (await readData(api.GET('/ratings'))).ratings,
+    select,
   });
+}
+
+/** Null if unrated, undefined until loaded. A change in another category causes no render. */
+export function useCategoryRating(
+  category: Category,
+): number | null | undefined {
+  return useRatingsQuery(
+    ratings => ratings.find(entry => entry.category === category)?.rating,
+  ).data;
 }
 
 export function useRatingHistoryQuery(
