@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {
@@ -51,6 +51,30 @@ function defineClosedScenario(
   };
 }
 
+interface PlayableCardProps {
+  card: FeedCard;
+  initialAnswer: AnswerState;
+}
+
+function PlayableCard({card, initialAnswer}: PlayableCardProps): ReactElement {
+  const [answer, setAnswer] = useState(initialAnswer);
+  const result = card.stem === sampleCard.stem ? sampleResult : longestResult;
+  return (
+    <CardSlot>
+      <OpenedCard
+        card={card}
+        answer={answer}
+        optionOrder={[0, 1, 2, 3]}
+        areOptionsEnabled
+        isActive
+        onChooseOption={index => setAnswer(createRevealedAnswer(result, index))}
+        onChooseGrade={ignoreEvent}
+        onReport={ignoreEvent}
+      />
+    </CardSlot>
+  );
+}
+
 function defineOpenedScenario(
   name: string,
   card: FeedCard,
@@ -58,20 +82,7 @@ function defineOpenedScenario(
 ): Scenario {
   return {
     name: `opened-card/${name}`,
-    render: () => (
-      <CardSlot>
-        <OpenedCard
-          card={card}
-          answer={answer}
-          optionOrder={[0, 1, 2, 3]}
-          areOptionsEnabled
-          isActive
-          onChooseOption={ignoreEvent}
-          onChooseGrade={ignoreEvent}
-          onReport={ignoreEvent}
-        />
-      </CardSlot>
-    ),
+    render: () => <PlayableCard card={card} initialAnswer={answer} />,
   };
 }
 
@@ -120,11 +131,13 @@ export const scenarios: Scenario[] = [
     sampleCard,
     createRevealedAnswer(sampleResult, 1),
   ),
-  defineOpenedScenario(
-    'wrong',
-    sampleCard,
-    createRevealedAnswer(sampleResult, 3),
-  ),
+  {
+    ...defineOpenedScenario('wrong', sampleCard, {status: 'open'}),
+    steps: [
+      {action: 'press', name: 'Zama'},
+      {action: 'waitForText', text: 'now 1,262'},
+    ],
+  },
   defineOpenedScenario('pending-offline', sampleCard, {
     status: 'pending',
     chosenIndex: 3,

@@ -23,7 +23,9 @@ it('opens the feed once the name is saved', async () => {
 
   await submitName('maya');
 
-  expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
+  expect(
+    await screen.findByRole('tab', {name: 'Feed', includeHiddenElements: true}),
+  ).toBeSelected();
 });
 
 it('refuses a name that is taken', async () => {

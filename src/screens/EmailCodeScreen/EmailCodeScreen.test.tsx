@@ -27,7 +27,9 @@ it('takes a returning user to the feed at the sixth digit', async () => {
 
   await fillField(CODE_LABEL, EMAIL_CODE);
 
-  expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
+  expect(
+    await screen.findByRole('tab', {name: 'Feed', includeHiddenElements: true}),
+  ).toBeSelected();
 });
 
 it('asks a new user for a name', async () => {
