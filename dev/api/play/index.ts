@@ -1,9 +1,9 @@
-import type {Routes} from '../route';
-
-export type PlayState = Record<string, never>;
-
-export function createPlayState(): PlayState {
-  return {};
-}
-
-export const playRoutes: Routes = {};
+export {createAttempt} from './answers';
+export {
+  createNumberedQuestions,
+  createReview,
+  createSampleQuestions,
+  type PlayQuestion,
+} from './questions';
+export {playRoutes} from './routes';
+export {createPlayState, type PlayState, setNewRemainingCount} from './state';

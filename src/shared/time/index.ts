@@ -1,3 +1,4 @@
+export * from './localDate';
 export * from './serverClock';
 export * from './timezone';
 export * from './useCurrentMinute';

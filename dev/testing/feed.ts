@@ -1,0 +1,131 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {type PanGesture, State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import {createNumberedQuestions} from '../api/play';
+import {
+  createTestEnvironment,
+  type TestEnvironment,
+  type TestEnvironmentOptions,
+} from './environment';
+import {advanceTime, renderApp} from './renderApp';
+
+export const PAGE_HEIGHT = 600;
+
+/** Long enough for the in-memory API and storage to respond. */
+const RESPONSE_TIME_MS = 20;
+const OPENING_TIME_MS = 500;
+/** The query cache is persisted at most once a second. */
+const PERSIST_TIME_MS = 1_100;
+
+/** A returning player whose feed holds numbered questions. */
+export function createFeedEnvironment({
+  questionCount = 30,
+  user,
+}: TestEnvironmentOptions & {questionCount?: number} = {}): TestEnvironment {
+  const environment = createTestEnvironment({user: {answered: 1, ...user}});
+  environment.account.play.questions = createNumberedQuestions(questionCount);
+  return environment;
+}
+
+/** Lets requests, and the requests that their renders start, complete. */
+export async function flushRequests(): Promise<void> {
+  for (let roundTrip = 0; roundTrip < 3; roundTrip++) {
+    await advanceTime(RESPONSE_TIME_MS);
+  }
+}
+
+export async function renderFeed(environment: TestEnvironment): Promise<void> {
+  await renderApp(environment);
+  await flushRequests();
+}
+
+export async function restartApp(environment: TestEnvironment): Promise<void> {
+  await advanceTime(PERSIST_TIME_MS);
+  screen.unmount();
+  await renderFeed(environment);
+}
+
+export async function setOnline(
+  {services}: TestEnvironment,
+  isOnline: boolean,
+): Promise<void> {
+  await act(async () => services.network.setOnline(isOnline));
+  await flushRequests();
+}
+
+/** `distance` and `velocity` are positive downward. */
+export async function dragFeed(
+  distance: number,
+  velocity: number,
+): Promise<void> {
+  fireEvent(screen.getByTestId('feed-pager'), 'layout', {
+    nativeEvent: {layout: {height: PAGE_HEIGHT}},
+  });
+  const end = {absoluteY: distance, translationY: distance};
+  await act(async () =>
+    fireGestureHandler<PanGesture>(getByGestureTestId('feed-pan'), [
+      {state: State.BEGAN, absoluteY: 0},
+      {state: State.ACTIVE, absoluteY: Math.sign(distance), translationY: 0},
+      {state: State.ACTIVE, ...end},
+      {state: State.END, ...end, velocityY: velocity},
+    ]),
+  );
+  await flushRequests();
+}
+
+export function swipeUp(): Promise<void> {
+  return dragFeed(-PAGE_HEIGHT / 2, 0);
+}
+
+export function swipeDown(): Promise<void> {
+  return dragFeed(PAGE_HEIGHT / 2, 0);
+}
+
+export async function doubleTapCard(): Promise<void> {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('feed-double-tap')),
+  );
+  await flushRequests();
+}
+
+/** Opens the current card, and waits until its options accept a tap. */
+export async function openCard(): Promise<void> {
+  await doubleTapCard();
+  await advanceTime(OPENING_TIME_MS);
+}
+
+export async function pressControl(
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'tab' = 'button',
+): Promise<void> {
+  await act(async () => fireEvent.press(screen.getByRole(role, {name})));
+  await flushRequests();
+}
+
+export async function answerCard(option = 'Right'): Promise<void> {
+  await openCard();
+  await pressControl(option);
+}
+
+/** Answers `count` cards correctly, with a swipe after each. */
+export async function playCards(count: number): Promise<void> {
+  for (let index = 0; index < count; index++) {
+    await answerCard();
+    await swipeUp();
+  }
+}
+
+/** The current card, if it is the closed card of question `number`. */
+export function queryClosedCard(
+  number: number,
+): ReturnType<typeof screen.queryByRole> {
+  return screen.queryByRole('button', {name: new RegExp(`Topic ${number}\\.`)});
+}
+
+export function listRatedTopics({account}: TestEnvironment): string[] {
+  return account.play.attempts.map(({card}) => card.topic);
+}

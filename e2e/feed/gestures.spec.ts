@@ -1,0 +1,87 @@
+import {drag, expect, flick, getCenter, tapRepeatedly} from '../support';
+import {test} from './fixtures';
+
+test('a flick on a card that is still entering moves on', async ({
+  page,
+  phone,
+  feed,
+}) => {
+  await phone.launch();
+  await feed.dismissCoaching();
+  const thirdCardText = await page
+    .getByTestId('feed-page')
+    .nth(2)
+    .textContent();
+
+  await flick(page, 'up');
+  await flick(page, 'up');
+
+  await feed.waitUntilAtRest();
+  await expect(feed.card).toHaveText(thirdCardText!);
+});
+
+test('a third tap locks no answer', async ({
+  page,
+  phone,
+  player,
+  database,
+  feed,
+  issueQuestion,
+}) => {
+  await issueQuestion();
+  await phone.launch();
+  await feed.dismissCoaching();
+  await feed.openCard();
+  const firstOptionCenter = await getCenter(feed.card.getByTestId('option-0'));
+  await phone.launch();
+  await expect(feed.card.getByText('Double-tap to continue')).toBeVisible();
+
+  await tapRepeatedly(page, 3, firstOptionCenter);
+
+  await feed.card.getByTestId('option-3').tap();
+  await expect(feed.result).toBeVisible();
+  const {rows} = await database.query(
+    'SELECT chosen_index FROM attempts WHERE user_id = $1',
+    [player.id],
+  );
+  expect(rows).toEqual([{chosen_index: 3}]);
+});
+
+test.describe('on a small screen', () => {
+  test.use({viewport: {width: 320, height: 568}});
+
+  test.beforeEach(async ({phone, feed, issueQuestion}) => {
+    await issueQuestion({stem: 'This question goes on and on. '.repeat(8)});
+    await phone.launch();
+    await feed.dismissCoaching();
+    await feed.openCard();
+  });
+
+  test('long text scrolls without paging', async ({page, feed}) => {
+    const lastOption = feed.card.getByTestId('option-3');
+    await expect(lastOption).not.toBeInViewport({ratio: 1});
+
+    await drag(page, {
+      from: {x: 160, y: 380},
+      direction: 'up',
+      distance: 280,
+      durationMs: 240,
+    });
+
+    await expect(lastOption).toBeInViewport({ratio: 1});
+  });
+
+  test('long text pages from its end', async ({feed}) => {
+    await feed.card.getByTestId('feed-page-scroll').evaluate(
+      element =>
+        new Promise(resolve => {
+          element.addEventListener('scrollend', resolve);
+          element.scrollTop = element.scrollHeight;
+        }),
+    );
+
+    await feed.swipeCard('up');
+
+    await expect(feed.card.getByText('Double-tap to open')).toBeVisible();
+  });
+});

@@ -1,0 +1,45 @@
+import {screen} from '@testing-library/react-native';
+
+import {advanceTime} from '../../../../dev/testing';
+import {
+  answerCard,
+  createFeedEnvironment,
+  renderFeed,
+  setOnline,
+} from '../../../../dev/testing/feed';
+
+async function answerOffline() {
+  jest.setSystemTime(new Date('2027-01-04T23:59:00Z'));
+  const environment = createFeedEnvironment();
+  environment.account.ratings.streak.currentDays = 4;
+  await renderFeed(environment);
+  await setOnline(environment, false);
+  await answerCard();
+  return environment;
+}
+
+it('counts an answer that is still queued', async () => {
+  await answerOffline();
+
+  expect(
+    screen.getByRole('button', {name: '5-day streak. Today is done'}),
+  ).toBeOnTheScreen();
+});
+
+it('counts the day once after a sync', async () => {
+  await setOnline(await answerOffline(), true);
+
+  expect(
+    screen.getByRole('button', {name: '5-day streak. Today is done'}),
+  ).toBeOnTheScreen();
+});
+
+it('starts an incomplete day at midnight', async () => {
+  await setOnline(await answerOffline(), true);
+
+  await advanceTime(60_000);
+
+  expect(
+    screen.getByRole('button', {name: /^5-day streak. One answer/}),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import type {Category} from '../../../shared/api';
+import {defineStyles} from '../../../shared/theme';
+import {PageButton, type PageButtonProps} from './PageButton';
+import {StreakButton} from './StreakButton';
+import {SubjectFilter} from './SubjectFilter';
+
+interface FeedFooterProps extends PageButtonProps {
+  category: Category | undefined;
+}
+
+export function FeedFooter({
+  category,
+  ...pageButtonProps
+}: FeedFooterProps): ReactElement {
+  const styles = useStyleSheet();
+  return (
+    <View style={styles.footer}>
+      <View style={styles.start}>
+        <SubjectFilter category={category} />
+      </View>
+      <PageButton {...pageButtonProps} />
+      {/* A subject's name needs the room that would center the page button. */}
+      <View style={category ? undefined : styles.end}>
+        <StreakButton />
+      </View>
+    </View>
+  );
+}
+
+const useStyleSheet = defineStyles(({gutter, isCompact, spacing}) => ({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: gutter,
+    paddingVertical: isCompact ? 0 : spacing.xs,
+  },
+  start: {flex: 1, flexDirection: 'row'},
+  end: {flex: 1, alignItems: 'flex-end'},
+}));
