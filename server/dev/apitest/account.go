@@ -12,17 +12,13 @@ import (
 
 	"witmark/server/api"
 	"witmark/server/internal/objectstore"
-)
-
-const (
-	waitTimeout  = 30 * time.Second
-	pollInterval = 10 * time.Millisecond
+	"witmark/server/internal/testsupport"
 )
 
 // WaitUntil polls condition, and fails the test if it does not become true.
 func (s *Server) WaitUntil(condition func() bool) {
 	s.t.Helper()
-	require.Eventually(s.t, condition, waitTimeout, pollInterval)
+	testsupport.WaitUntil(s.t, condition)
 }
 
 // NewAppleSignInRequest returns what the app sends after Apple has authenticated subject.
