@@ -110,3 +110,19 @@ func TestRequestsConcurrentWithDeletionLeaveNoRowOrFile(t *testing.T) {
 	require.NoError(t, server.RunJob(objectstore.DeletionJobName))
 	require.Empty(t, server.ListObjectKeys())
 }
+
+func TestSignInThatWaitsForADeletionFindsItsCodeExpired(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := server.CreateUserWith(testsupport.User{Email: email})
+	request := api.EmailVerifyRequest{Email: email, Code: server.RequestEmailCode(email)}
+
+	var deletion, signIn *apitest.Response
+	// The deletion reads guilds after it has locked the user, and before it deletes the code.
+	testsupport.RunDuringTransaction(t, server.Pool, `LOCK TABLE guilds`,
+		func() { deletion = user.Delete("/me") },
+		func() { signIn = server.Post("/auth/email/verify", request) })
+
+	deletion.RequireStatus(http.StatusNoContent)
+	signIn.RequireError(http.StatusUnauthorized, api.ErrorCodeEmailCodeExpired)
+}

@@ -84,11 +84,12 @@ func (s *Service) VerifyEmailCode(ctx context.Context, clientIP string, request 
 	}
 	var tokens api.TokenPair
 	err = pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		if err := consumeEmailCode(ctx, tx, email, codeHash); err != nil {
-			return err
-		}
+		// The user is locked before the code, as in account deletion; the opposite order deadlocks.
 		userID, err := s.findOrCreateUser(ctx, tx, &email, request.Timezone)
 		if err != nil {
+			return err
+		}
+		if err := consumeEmailCode(ctx, tx, email, codeHash); err != nil {
 			return err
 		}
 		tokens, err = s.createSession(ctx, tx, userID)
