@@ -13,7 +13,8 @@ import (
 	"witmark/server/internal/apperror"
 )
 
-const sendTimeout = 5 * time.Second
+// phaseTimeout applies anew to each phase of an SMTP session: connecting, greeting, handshake, sending.
+const phaseTimeout = 5 * time.Second
 
 // Config names the SMTP server and the sender.
 type Config struct {
@@ -34,7 +35,7 @@ type Sender struct {
 
 // NewSender validates config without connecting.
 func NewSender(config Config) (*Sender, error) {
-	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(sendTimeout)}
+	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(phaseTimeout)}
 	switch config.Security {
 	case "starttls":
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
@@ -68,7 +69,7 @@ func (s *Sender) SendText(ctx context.Context, recipient, subject, body string) 
 	message.Subject(subject)
 	message.SetBodyString(gomail.TypeTextPlain, body)
 
-	err := s.client.DialAndSendWithContext(ctx, message)
+	err := s.sendMessage(ctx, message)
 	if sendErr, ok := errors.AsType[*gomail.SendError](err); ok {
 		// The text of a SendError lists the recipient, which must not be logged.
 		err = fmt.Errorf("%s: SMTP status=%d", sendErr.Reason, sendErr.ErrorCode())
@@ -80,4 +81,20 @@ func (s *Sender) SendText(ctx context.Context, recipient, subject, body string) 
 		return apperror.NewUnavailable("e-mail delivery", err)
 	}
 	return nil
+}
+
+// sendMessage returns when ctx is done at the latest; go-mail itself observes ctx only to connect.
+func (s *Sender) sendMessage(ctx context.Context, message *gomail.Msg) error {
+	results := make(chan error, 1)
+	go func() { results <- s.client.DialAndSendWithContext(ctx, message) }()
+	select {
+	case <-ctx.Done():
+		return ctx.Err()
+	case err := <-results:
+		// Once the server has accepted the message, a failure to end the session does not matter.
+		if message.IsDelivered() {
+			return nil
+		}
+		return err
+	}
 }
