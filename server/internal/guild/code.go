@@ -25,10 +25,11 @@ func generateCode() string {
 	return string(code)
 }
 
-// normalizeCode also drops the typographic dashes and spaces that messaging apps substitute.
+// normalizeCode also drops the typographic dashes and spaces that messaging apps substitute, and the
+// invisible direction marks that they add to copied text.
 func normalizeCode(input string) string {
 	return strings.Map(func(character rune) rune {
-		if unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) {
+		if unicode.IsSpace(character) || unicode.In(character, unicode.Dash, unicode.Cf) {
 			return -1
 		}
 		return unicode.ToUpper(character)

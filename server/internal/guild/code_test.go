@@ -24,7 +24,7 @@ func TestCodesUseSixCharactersOfTheWholeAlphabet(t *testing.T) {
 }
 
 func TestNormalizationIgnoresCaseSpacesAndHyphens(t *testing.T) {
-	separators := rapid.StringOfN(rapid.RuneFrom([]rune(" -\t\n\u00A0\u2011\u2013")), 0, 2, -1)
+	separators := rapid.StringOfN(rapid.RuneFrom([]rune(" -\t\n\u00A0\u2011\u2013\u200E")), 0, 2, -1)
 	rapid.Check(t, func(t *rapid.T) {
 		expected := rapid.StringOfN(rapid.RuneFrom([]rune(codeAlphabet)), codeLength, codeLength, -1).Draw(t, "code")
 		input := separators.Draw(t, "prefix")

@@ -15,6 +15,8 @@ import (
 const (
 	emojiPresentationSelector = '\uFE0F'
 	braillePatternBlank       = '\u2800'
+	// nonSymbolEmoji lists the emoji that Unicode classifies as punctuation, digits or letters.
+	nonSymbolEmoji = "#*0123456789‼⁉ℹ〰〽"
 )
 
 // NormalizeDisplayName returns the stored form of a display name, or an invalid_name error.
@@ -59,7 +61,7 @@ func isVisible(character, previous rune) bool {
 	switch {
 	case character == emojiPresentationSelector:
 		// Phone keyboards append it to emoji such as the red heart.
-		return unicode.IsSymbol(previous)
+		return unicode.IsSymbol(previous) || strings.ContainsRune(nonSymbolEmoji, previous)
 	case character == braillePatternBlank, character == unicode.ReplacementChar:
 		return false
 	case unicode.IsMark(character) && previous == ' ':

@@ -17,6 +17,8 @@ func TestNormalizeDisplayNameReturnsTheStoredForm(t *testing.T) {
 		"Ada \u00A0 Lovelace":   "Ada Lovelace",
 		"Zoe\u0308":             "Zoë",
 		"I \u2764\uFE0F maths":  "I \u2764\uFE0F maths",
+		"Quiz\u203C\uFE0F":      "Quiz\u203C\uFE0F",
+		"Team 1\uFE0F\u20E3":    "Team 1\uFE0F\u20E3",
 		"हिन्दी":                "हिन्दी",
 		strings.Repeat("🦉", 20): strings.Repeat("🦉", 20),
 	} {
