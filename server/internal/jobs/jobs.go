@@ -12,8 +12,6 @@ import (
 
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
-
-	"witmark/server/internal/apperror"
 )
 
 const (
@@ -44,20 +42,15 @@ func NewQueue(client *redis.Client, name string, pollInterval time.Duration, log
 	return &Queue{redis: client, name: name, pollInterval: pollInterval, logger: logger}
 }
 
-// Enqueue requests a run of the job called jobName ahead of its schedule.
-func (q *Queue) Enqueue(ctx context.Context, jobName string) error {
-	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
-	defer cancel()
-	if _, err := asynq.NewClientFromRedisClient(q.redis).EnqueueContext(ctx, q.newTask(jobName)); err != nil {
-		return apperror.NewUnavailable("the job queue", err)
-	}
-	return nil
-}
-
-// TryEnqueue is Enqueue for work that can wait for its next scheduled run. It only logs a failure.
+// TryEnqueue requests a run of each job ahead of its schedule. It only logs a failure, because the
+// next scheduled run does the same work.
 func (q *Queue) TryEnqueue(ctx context.Context, jobNames ...string) {
+	// The caller has committed the work, so a client that disconnects must not delay it.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
+	defer cancel()
+	client := asynq.NewClientFromRedisClient(q.redis)
 	for _, jobName := range jobNames {
-		if err := q.Enqueue(ctx, jobName); err != nil {
+		if _, err := client.EnqueueContext(ctx, q.newTask(jobName)); err != nil {
 			q.logger.WarnContext(ctx, "jobs deferred to their schedule", "jobs", jobNames, "error", err)
 			return
 		}
