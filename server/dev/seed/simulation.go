@@ -34,28 +34,28 @@ type simulation struct {
 	attempts *attempt.Service
 	streaks  *streak.Service
 	skills   map[api.Category]float64
-	// credits holds each category's expected score that has not yet become a correct answer.
-	credits map[api.Category]float64
-	random  *rand.Rand
+	// scoreRemainders holds each category's expected score that has not yet become a correct answer.
+	scoreRemainders map[api.Category]float64
+	random          *rand.Rand
 }
 
 func newSimulation(pool *pgxpool.Pool, profile profile, userID uuid.UUID, randomSeed uint64) *simulation {
 	clock := &settableClock{}
 	random := rand.New(rand.NewPCG(randomSeed, 0))
 	s := &simulation{
-		profile:  profile,
-		userID:   userID,
-		clock:    clock,
-		feed:     &feed.Service{Pool: pool, Clock: clock, GenerateSeed: random.Uint64},
-		attempts: &attempt.Service{Pool: pool, Clock: clock, OnRatingChange: func(uuid.UUID, api.Category) {}},
-		streaks:  &streak.Service{Pool: pool, Clock: clock},
-		skills:   map[api.Category]float64{},
-		credits:  map[api.Category]float64{},
-		random:   random,
+		profile:         profile,
+		userID:          userID,
+		clock:           clock,
+		feed:            &feed.Service{Pool: pool, Clock: clock, GenerateSeed: random.Uint64},
+		attempts:        &attempt.Service{Pool: pool, Clock: clock, OnRatingChange: func(uuid.UUID, api.Category) {}},
+		streaks:         &streak.Service{Pool: pool, Clock: clock},
+		skills:          map[api.Category]float64{},
+		scoreRemainders: map[api.Category]float64{},
+		random:          random,
 	}
 	for _, name := range category.All {
 		s.skills[name] = profile.skill + skillDeviation*random.NormFloat64()
-		s.credits[name] = random.Float64()
+		s.scoreRemainders[name] = random.Float64()
 	}
 	return s
 }
@@ -116,7 +116,7 @@ func (s *simulation) answerDueReviews(ctx context.Context) error {
 }
 
 func (s *simulation) answerNewCards(ctx context.Context, count int, filter *api.Category) error {
-	// The spare cards replace those of unplayedCategory.
+	// The extra cards replace those of unplayedCategory.
 	pageSize := min(2*count, maxPageSize)
 	page, err := s.feed.GetPage(ctx, s.userID, api.GetFeedParams{Count: &pageSize, Category: filter, NewOnly: new(true)})
 	if err != nil {
@@ -161,10 +161,10 @@ func (s *simulation) answersCorrectly(card api.FeedCard, questionRating float64)
 		return s.random.Float64() < recallProbability
 	}
 	knownProbability := rating.ComputeExpectedScore(s.skills[card.Category], questionRating)
-	s.credits[card.Category] += knownProbability + (1-knownProbability)/float64(len(card.Options))
-	if s.credits[card.Category] < 1 {
+	s.scoreRemainders[card.Category] += knownProbability + (1-knownProbability)/float64(len(card.Options))
+	if s.scoreRemainders[card.Category] < 1 {
 		return false
 	}
-	s.credits[card.Category]--
+	s.scoreRemainders[card.Category]--
 	return true
 }

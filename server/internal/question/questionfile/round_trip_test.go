@@ -1,7 +1,6 @@
 package questionfile_test
 
 import (
-	"flag"
 	"strings"
 	"testing"
 	"unicode"
@@ -13,14 +12,6 @@ import (
 	"witmark/server/internal/question"
 	"witmark/server/internal/question/questiontest"
 )
-
-// TestMain fixes the default seed. -rapid.seed=0 on the command line restores a random one.
-func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		panic(err)
-	}
-	m.Run()
-}
 
 // Fragments that have a meaning in CSV, in XLSX, in a spreadsheet application or in an answer key.
 var specialFragments = []string{
