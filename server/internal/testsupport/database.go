@@ -26,6 +26,11 @@ const (
 	poolSize = "4"
 )
 
+// GetDatabaseURL returns DATABASE_URL, or the local default.
+func GetDatabaseURL() string {
+	return cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL)
+}
+
 // NewPool connects to a new, migrated database.
 func NewPool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
@@ -39,7 +44,7 @@ func NewPool(t testing.TB) *pgxpool.Pool {
 // test passes. The database that DATABASE_URL names is never opened.
 func NewDatabaseURL(t testing.TB) string {
 	t.Helper()
-	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
+	serverURL, err := url.Parse(GetDatabaseURL())
 	require.NoError(t, err)
 	options := serverURL.Query()
 	options.Del("pool_max_conns")

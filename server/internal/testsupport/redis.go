@@ -26,13 +26,18 @@ func NewRedis(t testing.TB) (client *redis.Client, prefix string) {
 	require.NoError(t, err)
 	prefix = "witmark_test_" + rand.Text()
 	t.Cleanup(func() {
-		ctx := context.Background()
-		keys := client.Scan(ctx, 0, "*"+prefix+"*", 1000).Iterator()
-		for keys.Next(ctx) {
-			client.Del(ctx, keys.Val())
-		}
-		client.SRem(ctx, "asynq:queues", prefix)
+		DeleteRedisKeys(client, prefix)
 		_ = client.Close()
 	})
 	return client, prefix
+}
+
+// DeleteRedisKeys deletes the keys that contain prefix, and its job queue.
+func DeleteRedisKeys(client *redis.Client, prefix string) {
+	ctx := context.Background()
+	keys := client.Scan(ctx, 0, "*"+prefix+"*", 1000).Iterator()
+	for keys.Next(ctx) {
+		client.Del(ctx, keys.Val())
+	}
+	client.SRem(ctx, "asynq:queues", prefix)
 }
