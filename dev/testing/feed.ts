@@ -57,6 +57,15 @@ export async function setOnline(
   await flushRequests();
 }
 
+/** Loads the feed, then disconnects. */
+export async function renderOfflineFeed(
+  environment = createFeedEnvironment(),
+): Promise<TestEnvironment> {
+  await renderFeed(environment);
+  await setOnline(environment, false);
+  return environment;
+}
+
 /** `distance` and `velocity` are positive downward. */
 export async function dragFeed(
   distance: number,

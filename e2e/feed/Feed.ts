@@ -23,6 +23,7 @@ export class Feed {
 
   /** Waits until the current card has stopped in the pager's viewport. */
   async waitUntilAtRest(): Promise<void> {
+    await expect(this.card).toHaveCSS('opacity', '1');
     await expect(this.card).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
   }
 

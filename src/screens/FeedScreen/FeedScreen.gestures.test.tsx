@@ -43,6 +43,7 @@ it('moves on when a card is flicked while it is still entering', async () => {
 
   expect(queryClosedCard(3)).toBeOnTheScreen();
   expect(screen.getByTestId('feed-page')).toHaveAnimatedStyle({
+    opacity: 1,
     transform: [{translateY: 0}],
   });
 });

@@ -136,6 +136,18 @@ it('shows a review that becomes due while the player waits', async () => {
   expect(queryClosedCard(30)).toBeOnTheScreen();
 });
 
+it('fetches the feed again when the time zone changes', async () => {
+  const environment = createFeedEnvironment({user: {timezone: 'Asia/Tokyo'}});
+  const restoreRoute = environment.api.stallRoute('PATCH /me');
+  await renderFeed(environment);
+  setNewRemainingCount(environment.account.play, 4);
+
+  restoreRoute();
+  await flushRequests();
+
+  expect(screen.getByText('New left today: 4')).toBeOnTheScreen();
+});
+
 describe("the server's clock", () => {
   it('drives the countdown', async () => {
     const environment = createEnvironmentAtLimit();
@@ -192,7 +204,7 @@ it('offers no purchase when the bank is exhausted', async () => {
 
   await playCards(1);
 
-  expect(screen.getByText('You’ve seen them all')).toBeOnTheScreen();
+  expect(screen.getByText('You’ve seen it all')).toBeOnTheScreen();
   expect(screen.queryByText(/Membership/)).toBeNull();
 });
 

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {useFeedSession} from '../../features/feed-session';
 import {ReportSheet} from '../../features/report-question';
+import {useIsOnline} from '../../shared/lifecycle';
 import type {TabRoutes} from '../../shared/navigation';
 import {Screen} from '../../shared/ui';
 import {Coaching, CoachingScrim} from './components/Coaching';
@@ -24,6 +25,7 @@ export function FeedScreen({
 }: BottomTabScreenProps<TabRoutes, 'Feed'>): ReactElement {
   const category = route.params?.category;
   const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
   const failures = useFeedSession(category, isFocused);
   const pager = useFeedPager();
   const {turnPage} = pager.controller;
@@ -40,7 +42,13 @@ export function FeedScreen({
     <Screen edges={['top']} hasLightStatusBar={coaching.isVisible}>
       {coaching.isVisible && <CoachingScrim />}
       <View style={styles.content}>
-        <FeedHeader category={category} isDimmed={coaching.isVisible} />
+        <FeedHeader
+          category={category}
+          isLoading={
+            isOnline && !failures.storageFailure && !failures.pageFailure
+          }
+          isDimmed={coaching.isVisible}
+        />
         <Pager
           {...pager}
           renderPage={(pageKey, isActive) =>
@@ -49,7 +57,7 @@ export function FeedScreen({
             ) : (
               <QuestionCard
                 itemId={pageKey}
-                isActive={isActive}
+                isActive={isActive && isFocused}
                 onTurnPage={turnPage}
                 onReport={openReport}
               />

@@ -67,7 +67,7 @@ export class AnswerQueue {
   async enqueue(entry: QueueEntry): Promise<void> {
     await this.load();
     await this.mutex.runExclusive(async () => {
-      const state = appendEntry(this.state, entry);
+      const state = {...this.state, entries: [...this.state.entries, entry]};
       await writeQueueState(this.storage, state);
       this.setState(state, {type: 'enqueued', entry});
     });
@@ -162,15 +162,6 @@ export class AnswerQueue {
   }
 }
 
-function appendEntry(state: QueueState, entry: QueueEntry): QueueState {
-  return {
-    ...state,
-    entries: [...state.entries, entry],
-    lastAnsweredAt:
-      entry.kind === 'attempt' ? entry.answeredAt : state.lastAnsweredAt,
-  };
-}
-
 function settleEntry(state: QueueState, outcome: EntryOutcome): QueueState {
   const {entry} = outcome;
   // The outcome of an attempt supersedes the refusal of the same card's open.
@@ -186,5 +177,9 @@ function settleEntry(state: QueueState, outcome: EntryOutcome): QueueState {
     ...state,
     entries: state.entries.filter(other => other !== entry),
     refusals,
+    lastAnsweredAt:
+      outcome.type === 'rated'
+        ? outcome.entry.answeredAt
+        : state.lastAnsweredAt,
   };
 }

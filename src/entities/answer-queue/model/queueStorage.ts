@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type {AccountStorage} from '../../session';
 import {queueEntrySchema, refusalSchema} from './entries';
 
-export const QUEUE_KEY = 'answerQueue';
+const QUEUE_KEY = 'answerQueue';
 
 /** A release that increments this must keep reading every earlier version. */
 const FORMAT_VERSION = 1;
@@ -13,7 +13,7 @@ const queueStateSchema = v.object({
   entries: v.array(queueEntrySchema),
   /** Kept until the user has seen them. */
   refusals: v.array(refusalSchema),
-  /** The time of the latest attempt on this device, sent or not. */
+  /** The `answeredAt` of the latest entry that the server has rated. */
   lastAnsweredAt: v.nullable(v.string()),
   /** True until the user has been told that an unreadable queue was set aside. */
   wasUnreadable: v.boolean(),

@@ -34,6 +34,17 @@ it('counts the day once after a sync', async () => {
   ).toBeOnTheScreen();
 });
 
+it('does not count an answer that the server refuses', async () => {
+  const environment = await answerOffline();
+  environment.api.refuseRoute('POST /attempts', 'not_found');
+
+  await setOnline(environment, true);
+
+  expect(
+    screen.getByRole('button', {name: /^4-day streak. One answer/}),
+  ).toBeOnTheScreen();
+});
+
 it('starts an incomplete day at midnight', async () => {
   await setOnline(await answerOffline(), true);
 

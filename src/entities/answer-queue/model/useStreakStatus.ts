@@ -4,14 +4,19 @@ import type {Streak} from '../../../shared/api';
 import {useCurrentMinute} from '../../../shared/time';
 import {useStreakQuery} from '../../streak';
 import {useQueueSelector} from './queueContext';
+import type {QueueState} from './queueStorage';
+
+type StreakStatus = Pick<Streak, 'currentDays' | 'isTodayComplete'>;
+
+function selectLastAnsweredAt(state: QueueState): string | null {
+  const attempts = state.entries.filter(entry => entry.kind === 'attempt');
+  return attempts.at(-1)?.answeredAt ?? state.lastAnsweredAt;
+}
 
 /** The last known streak, with an answer of today that the server has not counted yet. */
-export function useStreakStatus(): Pick<
-  Streak,
-  'currentDays' | 'isTodayComplete'
-> {
+export function useStreakStatus(): StreakStatus {
   const {data: streak} = useStreakQuery();
-  const lastAnsweredAt = useQueueSelector(state => state.lastAnsweredAt);
+  const lastAnsweredAt = useQueueSelector(selectLastAnsweredAt);
   const now = dayjs(useCurrentMinute());
 
   const currentDays = streak?.currentDays ?? 0;

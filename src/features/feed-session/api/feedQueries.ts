@@ -16,8 +16,7 @@ import {
   useApi,
 } from '../../../shared/api';
 import {useServerClock} from '../../../shared/time';
-import type {ReceivedPage} from '../model/feedSessionSlice';
-import type {PageRequest} from '../model/types';
+import type {PageRequest, ReceivedPage} from '../model/types';
 
 const PAGE_SIZE = 10;
 const RECAP_KEY = 'recap';
@@ -52,7 +51,7 @@ export function useFeedPageQuery(
 async function fetchPage(
   api: ApiClient,
   queue: AnswerQueue,
-  {cursor, category, newOnly}: PageRequest,
+  {id, cursor, category, newOnly}: PageRequest,
 ): Promise<ReceivedPage> {
   const concurrentEntries: QueueEntry[] = [];
   const unsubscribe = queue.subscribe(
@@ -67,7 +66,7 @@ async function fetchPage(
   const page = await readData(api.GET('/feed', {params: {query}})).finally(
     unsubscribe,
   );
-  return {page, concurrentEntries};
+  return {requestId: id, page, concurrentEntries};
 }
 
 /** The first attempts of the local date that ends at `resetsAt`. */

@@ -1,4 +1,4 @@
-import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {combineSlices, configureStore, type Dispatch} from '@reduxjs/toolkit';
 
 import {createNumberedQuestions} from '../../../../dev/api/play';
 import {sampleResult} from '../../../../dev/samples/questionCards';
@@ -9,6 +9,7 @@ import {
   feedOutdated,
   feedRestored,
   feedSessionSlice,
+  filterChanged,
   HISTORY_LIMIT,
   pageReceived,
   pageTurned,
@@ -20,6 +21,7 @@ import {
   selectNeedsPage,
   selectPageRequest,
 } from './selectors';
+import type {FeedRootState} from './types';
 
 const NOW = '2027-01-04T12:00:00Z';
 const RESETS_AT = '2027-01-05T00:00:00Z';
@@ -47,7 +49,10 @@ function receivePage(
     serverTime: NOW,
     ...fields,
   };
-  return pageReceived({page, concurrentEntries});
+  return (dispatch: Dispatch, getState: () => FeedRootState) => {
+    const requestId = selectPageRequest(getState()).id;
+    return dispatch(pageReceived({requestId, page, concurrentEntries}));
+  };
 }
 
 function rateCard(card: FeedCard) {
@@ -136,6 +141,16 @@ it('starts a new chain when a later page reports more due reviews', () => {
   dispatch(receivePage({dueReviewCount: 1}));
 
   expect(selectPageRequest(getState()).cursor).toBeUndefined();
+});
+
+it('ignores the page of an earlier request', () => {
+  const {dispatch, getState} = createLoadedStore();
+  const earlierAction = dispatch(receivePage({cards: cards.slice(10, 20)}));
+  dispatch(filterChanged({category: 'history'}));
+
+  dispatch(earlierAction);
+
+  expect(getState().feedSession.items).toEqual([]);
 });
 
 it('is reset when the session ends', () => {

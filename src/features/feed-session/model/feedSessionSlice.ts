@@ -25,16 +25,16 @@ import {
   startChain,
 } from './itemUpdates';
 import {advanceProgress} from './progress';
-import type {Coverage, FeedFilter, FeedItem, FeedSession} from './types';
+import type {
+  Coverage,
+  FeedFilter,
+  FeedItem,
+  FeedSession,
+  ReceivedPage,
+} from './types';
 
 /** The number of passed cards that a swipe down can reach. It bounds the memory used. */
 export const HISTORY_LIMIT = 50;
-
-export interface ReceivedPage {
-  page: FeedPage;
-  /** The entries enqueued while the page was in flight. */
-  concurrentEntries: QueueEntry[];
-}
 
 const initialState: FeedSession = {
   isRestored: false,
@@ -91,7 +91,10 @@ export const feedSessionSlice = createSlice({
     },
 
     pageReceived(session, action: PayloadAction<ReceivedPage>) {
-      const {page, concurrentEntries} = action.payload;
+      const {requestId, page, concurrentEntries} = action.payload;
+      if (requestId !== session.pageRequest.id) {
+        return;
+      }
       const known = session.serverCounters;
       const counters = mergePageCounters(known, page, concurrentEntries);
       const isFirstPage = session.pageRequest.cursor === undefined;

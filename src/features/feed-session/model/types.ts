@@ -50,6 +50,13 @@ export interface PageRequest extends FeedFilter {
   cursor?: string | null;
 }
 
+export interface ReceivedPage {
+  requestId: number;
+  page: FeedPage;
+  /** The entries enqueued or sent while the page was in flight. */
+  concurrentEntries: QueueEntry[];
+}
+
 /**
  * How much of the server's feed the items cover. It is `none` from a start or a
  * filter change until a page or the saved cards are shown.

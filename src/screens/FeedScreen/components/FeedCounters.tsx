@@ -37,9 +37,12 @@ export function FeedCounters({
   }
 
   function showReviews(): void {
-    // The counter covers every subject, so the subject filter is cleared too.
-    openFeed();
-    dispatch(filterChanged({}));
+    if (category) {
+      // The counter covers every subject, and the unfiltered feed starts with the reviews.
+      openFeed();
+    } else {
+      dispatch(filterChanged({}));
+    }
   }
 
   return (

@@ -30,12 +30,11 @@ export function FeedFooter({
   );
 }
 
-const useStyleSheet = defineStyles(({gutter, isCompact, spacing}) => ({
+const useStyleSheet = defineStyles(({gutter}) => ({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: gutter,
-    paddingVertical: isCompact ? 0 : spacing.xs,
   },
   start: {flex: 1, flexDirection: 'row'},
   end: {flex: 1, alignItems: 'flex-end'},

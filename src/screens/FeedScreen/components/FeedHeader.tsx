@@ -12,11 +12,14 @@ import {FeedCounters} from './FeedCounters';
 
 interface FeedHeaderProps {
   category: Category | undefined;
+  /** Shows placeholders while the counters are unknown. */
+  isLoading: boolean;
   isDimmed: boolean;
 }
 
 export function FeedHeader({
   category,
+  isLoading,
   isDimmed,
 }: FeedHeaderProps): ReactElement {
   const {t} = useTranslation();
@@ -31,9 +34,8 @@ export function FeedHeader({
         onPress={openSideMenu}
       />
       <View style={styles.counters}>
-        {counters ? (
-          <FeedCounters counters={counters} category={category} />
-        ) : (
+        {counters && <FeedCounters counters={counters} category={category} />}
+        {!counters && isLoading && (
           <>
             <SkeletonBlock width="46%" height={34} />
             <SkeletonBlock width="42%" height={34} />
@@ -51,8 +53,7 @@ const useStyleSheet = defineStyles(({gutter, isCompact, sizes, spacing}) => ({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.header,
-    marginTop: isCompact ? 0 : spacing.xs,
-    marginBottom: isCompact ? spacing.xs : spacing.sm,
+    marginBottom: isCompact ? 0 : spacing.xs,
     paddingHorizontal: gutter,
   },
   dimmed: {opacity: 0.3},

@@ -4,7 +4,7 @@ import type {AccessibilityActionEvent} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 
 import {ClosedCard} from '../../../entities/question';
-import {useRatingsQuery} from '../../../entities/rating';
+import {useCategoryRating} from '../../../entities/rating';
 import type {FeedCard} from '../../../shared/api';
 import {useServerClock} from '../../../shared/time';
 import {useAnnouncement} from '../../../shared/ui';
@@ -27,9 +27,7 @@ export function OpenableCard({
 }: OpenableCardProps): ReactElement {
   const {t} = useTranslation();
   const clock = useServerClock();
-  const rating = useRatingsQuery().data?.find(
-    ({category}) => category === card.category,
-  )?.rating;
+  const rating = useCategoryRating(card.category);
   const doubleTapGesture = useTapGesture({
     testID: isActive ? 'feed-double-tap' : undefined,
     numberOfTaps: 2,

@@ -93,14 +93,14 @@ function FloatingNotice({
   );
 }
 
-const useStyleSheet = defineStyles(({gutter, shadows, sizes, spacing}) => ({
-  // At the top of the card, where a tap that misses it cannot choose an option.
+const useStyleSheet = defineStyles(({shadows, spacing}) => ({
+  // At the top, where a tap that misses it cannot choose an option.
   container: {
     position: 'absolute',
     zIndex: 2,
-    top: sizes.header + gutter + spacing.xs,
-    left: gutter + spacing.sm,
-    right: gutter + spacing.sm,
+    top: spacing.xs,
+    left: spacing.sm,
+    right: spacing.sm,
   },
-  notice: {boxShadow: shadows.floating},
+  notice: {boxShadow: shadows.stageCard},
 }));

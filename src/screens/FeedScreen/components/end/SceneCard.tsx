@@ -1,11 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Image, View} from 'react-native';
+import {Image, useWindowDimensions, View} from 'react-native';
 
 import {sceneImages, type SceneName} from '../../../../../assets/scenes';
 import {
   categoryPalettes,
   createFade,
   defineStyles,
+  useTheme,
 } from '../../../../shared/theme';
 import {LinearFill} from '../../../../shared/ui';
 import {PageScrollView} from '../pager/PageScrollView';
@@ -18,6 +19,8 @@ interface SceneCardProps {
   children: ReactNode;
 }
 
+const SCENE_ASPECT_RATIO = 4 / 5;
+
 /** The color into which every scene's bottom edge fades. */
 const sceneColor = categoryPalettes.law_and_government.dark;
 
@@ -29,11 +32,14 @@ export function SceneCard({
   children,
 }: SceneCardProps): ReactElement {
   const styles = useStyleSheet();
+  const {gutter} = useTheme();
+  const cardWidth = useWindowDimensions().width - 2 * gutter;
+  const uncroppedArtHeight = cardWidth / SCENE_ASPECT_RATIO;
   return (
     <View style={styles.card}>
       <PageScrollView contentContainerStyle={styles.content}>
         <View aria-hidden style={styles.artArea}>
-          <View style={styles.art}>
+          <View style={[styles.art, {maxHeight: uncroppedArtHeight}]}>
             <Image source={sceneImages[scene]} style={styles.image} />
           </View>
           <LinearFill
@@ -63,13 +69,13 @@ const useStyleSheet = defineStyles(
     artArea: {
       flex: 1,
       minHeight: 120,
-      justifyContent: 'center',
       overflow: 'hidden',
     },
     art: {
       position: 'absolute',
       width: '100%',
-      height: '108%',
+      // The image's faded bottom edge may reach under the title.
+      height: '114%',
     },
     image: {width: '100%', height: '100%'},
     fade: {top: '82%', height: '19%'},

@@ -36,12 +36,12 @@ export function Page({
   const motionStyle = useAnimatedStyle(() => {
     const distance = position - offset.get();
     const visibleFraction = Math.max(0, 1 - Math.abs(distance));
-    if (isMotionReduced) {
+    // A page out of view is hidden, or its shadow would reach the screen.
+    if (isMotionReduced || visibleFraction === 0) {
       return {opacity: visibleFraction, transform: [{translateY: 0}]};
     }
     return {
-      // A page out of view is hidden, or its shadow would reach the screen.
-      opacity: Math.ceil(visibleFraction),
+      opacity: 1,
       transform: [{translateY: distance * (pageHeight.get() + PAGE_GAP)}],
     };
   });

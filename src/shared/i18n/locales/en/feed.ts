@@ -40,7 +40,7 @@ export const feed = {
     correct: 'correct',
     score: '{{correctCount}} of {{answerCount}} correct',
     recap: 'Today’s recap',
-    recapUnavailable: 'Your recap appears here once we can reach Witmark.',
+    recapUnavailable: 'Your recap appears once you’re connected.',
     recapTile: '{{topic}}, {{category}}: {{result}}',
     nextAllowance: '{{dailyLimit}} more at midnight',
     membership: 'Keep going with Membership',
@@ -53,11 +53,11 @@ export const feed = {
     membership: 'Skip the wait with Membership',
   },
   exhausted: {
-    title: 'You’ve seen them all',
+    title: 'You’ve seen it all',
     message:
-      'That’s every question we have for now. Reviews appear here as they come due.',
+      'That’s every question we have for now. Reviews return when they’re due.',
     subjectMessage:
-      'That’s every {{subject}} question for now. Reviews appear here as they come due.',
+      'That’s every {{subject}} question for now. Reviews return when they’re due.',
     playSkipped: 'Play the cards you skipped',
   },
   loadFailed: 'We couldn’t load your challenges.',

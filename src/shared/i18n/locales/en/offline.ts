@@ -31,7 +31,7 @@ export const offline = {
     },
     reasons: {
       answeredElsewhere:
-        'You already answered this question on another device. That answer counts.',
+        'You already answered this on another device. That answer counts.',
       limit: 'Your new questions for that day were already used.',
       revised:
         'We’ve just corrected this question. It comes back to your feed at no cost.',

@@ -1,5 +1,5 @@
 export const report = {
-  title: 'What’s wrong with this question?',
+  title: 'What needs fixing?',
   reasons: {
     wrong_answer: 'Wrong answer',
     unclear: 'Unclear',
