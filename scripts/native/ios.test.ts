@@ -23,6 +23,20 @@ test.each([...fontFileNames, 'PrivacyInfo.xcprivacy'])(
   },
 );
 
+test('declares the scene delegate that iOS 27 requires', () => {
+  expect(info.UIApplicationSceneManifest).toHaveProperty(
+    'UISceneConfigurations.UIWindowSceneSessionRoleApplication.0.UISceneDelegateClassName',
+    '$(PRODUCT_MODULE_NAME).SceneDelegate',
+  );
+});
+
+test.each(['AppDelegate.swift', 'SceneDelegate.swift'])(
+  'compiles %s',
+  fileName => {
+    expect(project).toContain(`/* ${fileName} in Sources */,`);
+  },
+);
+
 test('opens witmark:// links', () => {
   expect(info.CFBundleURLTypes).toMatchObject([
     {CFBundleURLSchemes: ['witmark']},
@@ -43,7 +57,7 @@ test('both configurations have the package version', () => {
 });
 
 test('starts the component that app.json names', () => {
-  expect(readFileSync('ios/Witmark/AppDelegate.swift', 'utf8')).toContain(
+  expect(readFileSync('ios/Witmark/SceneDelegate.swift', 'utf8')).toContain(
     `withModuleName: "${componentName}"`,
   );
 });
