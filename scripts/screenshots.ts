@@ -1,4 +1,4 @@
-// npm run screenshots -- [name-prefix] [--size 390x844] [--scheme light] [--url URL]
+// npm run screenshots -- [name-prefix] [--size 390x844] [--scheme light] [--reduced-motion] [--url URL]
 import type {AddressInfo} from 'node:net';
 
 import {chromium} from '@playwright/test';
@@ -32,11 +32,11 @@ async function startMetro(): Promise<string> {
   return `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 }
 
-/** Returns the errors of the scenarios that failed. */
+/** Returns the failure messages of all scenarios. */
 async function captureGallery(
   gallery: Gallery,
   options: Options,
-): Promise<Error[]> {
+): Promise<string[]> {
   const scenarios = (await listScenarios(gallery)).filter(({name}) =>
     name.startsWith(options.namePrefix),
   );
@@ -44,24 +44,20 @@ async function captureGallery(
     throw new Error(`No scenario name starts with "${options.namePrefix}"`);
   }
   const semaphore = new Semaphore(concurrentPageCount);
-  const results = await Promise.allSettled(
+  const captures = await Promise.all(
     scenarios.flatMap(scenario =>
       options.devices.map(device =>
         semaphore.runExclusive(() =>
-          captureScenario(gallery, scenario, device, options.colorSchemes),
+          captureScenario(gallery, scenario, device, options),
         ),
       ),
     ),
   );
-  const screenshots = results.flatMap(result =>
-    result.status === 'fulfilled' ? result.value : [],
-  );
+  const screenshots = captures.flatMap(capture => capture.screenshots);
   const sheetPaths = await writeContactSheets(screenshots);
   console.log(`${screenshots.length} screenshots in ${outputDirectory}`);
   console.log(sheetPaths.join('\n'));
-  return results.flatMap(result =>
-    result.status === 'rejected' ? [result.reason] : [],
-  );
+  return captures.flatMap(capture => capture.failures);
 }
 
 async function main(): Promise<void> {
@@ -70,14 +66,14 @@ async function main(): Promise<void> {
   await buildPage(metroUrl, 'gallery');
   const browser = await chromium.launch(getLaunchOptions());
   const gallery = {browser, url: `${metroUrl}/gallery`};
-  const errors = await captureGallery(gallery, options).finally(() =>
+  const failures = await captureGallery(gallery, options).finally(() =>
     browser.close(),
   );
-  for (const error of errors) {
-    console.error(`\n${error.message}\n${error.cause}`);
+  for (const failure of failures) {
+    console.error(`FAILED ${failure}`);
   }
   // Metro's server and workers would keep the process alive.
-  process.exit(errors.length === 0 ? 0 : 1);
+  process.exit(failures.length === 0 ? 0 : 1);
 }
 
 main().catch((error: Error) => {

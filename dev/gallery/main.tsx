@@ -6,6 +6,7 @@ import {App} from '../../src/app';
 import {createTestEnvironment} from '../testing/environment';
 import {ComponentProviders} from '../web/ComponentProviders';
 import {renderPage} from '../web/renderPage';
+import {listControlViolations} from './listControlViolations';
 import {loadScenarios} from './loadScenarios';
 import {ScenarioList} from './ScenarioList';
 
@@ -49,4 +50,5 @@ window.gallery = {
   })),
   rendered: renderGallery(),
   runStep,
+  listControlViolations,
 };

@@ -28,6 +28,7 @@ declare global {
       rendered: Promise<void>;
       /** Calls the function of the open scenario's `run` step. */
       runStep(stepIndex: number): Promise<void>;
+      listControlViolations(): string[];
     };
   }
 }

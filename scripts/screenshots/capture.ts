@@ -3,7 +3,7 @@ import path from 'node:path';
 import type {Browser, Page} from '@playwright/test';
 
 import type {ScenarioSummary} from '../../dev/gallery/steps';
-import type {ColorScheme, Device} from './options';
+import type {Device, Options} from './options';
 import {performSteps, waitUntilSettled} from './steps';
 
 export const outputDirectory = '.output/screenshots';
@@ -18,6 +18,12 @@ export interface Screenshot {
   /** The size and the color scheme, such as `390x844-dark`. */
   variant: string;
   filePath: string;
+}
+
+export interface Capture {
+  screenshots: Screenshot[];
+  /** One message for each reason that the scenario fails. */
+  failures: string[];
 }
 
 async function throwOnPageError(page: Page): Promise<void> {
@@ -42,12 +48,14 @@ export async function listScenarios(
 async function openPage(
   browser: Browser,
   {viewport, insets}: Device,
+  isMotionReduced: boolean,
 ): Promise<Page> {
   const page = await browser.newPage({
     deviceScaleFactor: 2,
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
+    reducedMotion: isMotionReduced ? 'reduce' : 'no-preference',
     timezoneId: 'UTC',
     viewport,
   });
@@ -58,16 +66,14 @@ async function openPage(
   return page;
 }
 
-const printedConsoleErrors = new Set<string>();
-
-function printNewConsoleErrors(page: Page, scenarioName: string): void {
-  page.on('console', message => {
-    const text = message.text().slice(0, 400);
-    if (message.type() === 'error' && !printedConsoleErrors.has(text)) {
-      printedConsoleErrors.add(text);
-      console.warn(`console.error in ${scenarioName}: ${text}`);
-    }
-  });
+async function listViolations(page: Page): Promise<string[]> {
+  const consoleErrors = (await page.consoleMessages())
+    .filter(message => message.type() === 'error')
+    .map(message => `console.error: ${message.text().slice(0, 400)}`);
+  const controlViolations = await page.evaluate(() =>
+    window.gallery.listControlViolations(),
+  );
+  return [...new Set(consoleErrors), ...controlViolations];
 }
 
 async function saveScreenshot(
@@ -85,10 +91,11 @@ export async function captureScenario(
   gallery: Gallery,
   scenario: ScenarioSummary,
   device: Device,
-  colorSchemes: ColorScheme[],
-): Promise<Screenshot[]> {
-  const page = await openPage(gallery.browser, device);
-  printNewConsoleErrors(page, scenario.name);
+  {colorSchemes, isMotionReduced}: Options,
+): Promise<Capture> {
+  const page = await openPage(gallery.browser, device, isMotionReduced);
+  const label = `${scenario.name} at ${device.size}`;
+  const variantSuffix = isMotionReduced ? '-reduced-motion' : '';
   try {
     await page.goto(
       `${gallery.url}?scenario=${encodeURIComponent(scenario.name)}`,
@@ -102,18 +109,22 @@ export async function captureScenario(
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({colorScheme});
       await waitUntilSettled(page, 0);
-      const variant = `${device.size}-${colorScheme}`;
+      const variant = `${device.size}-${colorScheme}${variantSuffix}`;
       screenshots.push(await saveScreenshot(page, scenario.name, variant));
     }
     await throwOnPageError(page);
-    return screenshots;
-  } catch (cause) {
+    const violations = await listViolations(page);
+    return {
+      screenshots,
+      failures: violations.map(violation => `${label}: ${violation}`),
+    };
+  } catch (error) {
     const {filePath} = await saveScreenshot(
       page,
       scenario.name,
       `${device.size}-failed`,
     );
-    throw new Error(`${scenario.name} failed; see ${filePath}`, {cause});
+    return {screenshots: [], failures: [`${label}: see ${filePath}\n${error}`]};
   } finally {
     await page.close();
   }

@@ -12,6 +12,7 @@ export interface Options {
   namePrefix: string;
   devices: Device[];
   colorSchemes: ColorScheme[];
+  isMotionReduced: boolean;
   metroUrl: string | undefined;
 }
 
@@ -49,6 +50,7 @@ export function parseOptions(): Options {
   const {values, positionals} = parseArgs({
     allowPositionals: true,
     options: {
+      'reduced-motion': {type: 'boolean', default: false},
       scheme: {type: 'string'},
       size: {type: 'string'},
       url: {type: 'string'},
@@ -63,6 +65,7 @@ export function parseOptions(): Options {
     namePrefix: positionals[0] ?? '',
     devices: devices.filter(({size}) => sizes.includes(size)),
     colorSchemes: selectChoices('--scheme', values.scheme, colorSchemes),
+    isMotionReduced: values['reduced-motion'],
     metroUrl: values.url,
   };
 }
