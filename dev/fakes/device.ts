@@ -28,6 +28,10 @@ export class FakeShareSheet implements ShareSheet {
   async shareFile(file: SharedFile): Promise<void> {
     this.sharedFiles.push(file);
   }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
 }
 
 export class FakeImagePicker implements ImagePicker {

@@ -67,6 +67,7 @@ export function createFakeServices(
     DateTimeDialog: FakeDateTimeDialog,
     haptics: new FakeHaptics(),
     links: new FakeLinks(),
+    uses24HourClock: () => false,
     createId: () => createUuid(),
   };
 }

@@ -1,6 +1,10 @@
+import {FileSystem} from 'react-native-file-access';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {imagePicker} from './imagePicker';
 
+jest.mock('react-native-file-access', () => ({
+  FileSystem: {unlink: jest.fn()},
+}));
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 
 test('resolves the picked image’s bytes and media type', async () => {
@@ -11,6 +15,19 @@ test('resolves the picked image’s bytes and media type', async () => {
   const image = await imagePicker.pickImage();
 
   expect([image?.content.size, image?.mediaType]).toEqual([3, 'image/png']);
+});
+
+test.each([
+  ['file:///cache/copy.jpg', [['file:///cache/copy.jpg']]],
+  ['content://media/original', []],
+])('after reading %s, deletes %j', async (uri, expectedCalls) => {
+  jest.mocked(FileSystem.unlink).mockClear();
+  jest.mocked(launchImageLibrary).mockResolvedValue({assets: [{uri}]});
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response('bytes'));
+
+  await imagePicker.pickImage();
+
+  expect(jest.mocked(FileSystem.unlink).mock.calls).toEqual(expectedCalls);
 });
 
 test('resolves null when the user cancels', async () => {

@@ -1,8 +1,16 @@
+import {FileSystem} from 'react-native-file-access';
 import {launchImageLibrary} from 'react-native-image-picker';
 import type {ImagePicker} from '../shared/services';
 
 /** Keeps any camera's photo below the server's byte and pixel limits. */
 const MAX_IMAGE_SIZE = 1024;
+
+/** A `file:` URI is the library's copy. Any other URI is the user's original. */
+async function deleteTemporaryCopy(uri: string): Promise<void> {
+  if (uri.startsWith('file://')) {
+    await FileSystem.unlink(uri);
+  }
+}
 
 export const imagePicker: ImagePicker = {
   async pickImage() {
@@ -24,9 +32,8 @@ export const imagePicker: ImagePicker = {
       );
     }
     const response = await fetch(asset.uri);
-    return {
-      content: await response.blob(),
-      mediaType: asset.type ?? 'image/jpeg',
-    };
+    const content = await response.blob();
+    await deleteTemporaryCopy(asset.uri);
+    return {content, mediaType: asset.type ?? 'image/jpeg'};
   },
 };

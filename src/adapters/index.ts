@@ -1,4 +1,5 @@
 import {Platform} from 'react-native';
+import {uses24HourClock} from 'react-native-localize';
 import {openWebSocket, type Services} from '../shared/services';
 import {createAppleSignIn} from './appleSignIn/createAppleSignIn';
 import {unavailableBilling} from './billing';
@@ -35,6 +36,7 @@ export function createNativeServices(): Services {
       Platform.OS === 'ios' ? IosDateTimeDialog : AndroidDateTimeDialog,
     haptics,
     links,
+    uses24HourClock,
     createId,
   };
 }

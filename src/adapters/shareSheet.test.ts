@@ -11,6 +11,22 @@ jest.mock('react-native-share', () => ({
   }),
 }));
 
+const mockFiles = new Map<string, string>();
+
+jest.mock('react-native-file-access', () => ({
+  Dirs: {CacheDir: '/cache'},
+  FileSystem: {
+    exists: async () => mockFiles.size > 0,
+    mkdir: async () => {},
+    writeFile: async (path: string, base64: string) =>
+      mockFiles.set(path, base64),
+    unlink: async (directory: string) =>
+      [...mockFiles.keys()]
+        .filter(path => path.startsWith(`${directory}/`))
+        .forEach(path => mockFiles.delete(path)),
+  },
+}));
+
 // Node has no FileReader.
 jest.mock('../shared/blob', () => ({
   readDataUrl: async () => 'data:application/json;base64,e30=',
@@ -30,17 +46,31 @@ test('shares text as the message', async () => {
   );
 });
 
-test('shares a file under its name from internal storage', async () => {
+test('shares a file under its name and media type', async () => {
   await shareSheet.shareFile(file);
 
   expect(Share.open).toHaveBeenLastCalledWith(
     expect.objectContaining({
-      urls: ['data:application/json;base64,e30='],
-      filenames: ['export.json'],
+      url: 'file:///cache/shared/export.json',
       type: 'application/json',
-      useInternalStorage: true,
     }),
   );
+});
+
+test('keeps only the latest shared file', async () => {
+  await shareSheet.shareFile({...file, name: 'earlier.json'});
+
+  await shareSheet.shareFile(file);
+
+  expect([...mockFiles]).toEqual([['/cache/shared/export.json', 'e30=']]);
+});
+
+test('deletes the shared file on request', async () => {
+  await shareSheet.shareFile(file);
+
+  await shareSheet.deleteSharedFiles();
+
+  expect(mockFiles.size).toBe(0);
 });
 
 test.each([

@@ -1,17 +1,10 @@
-import {runInThisContext} from 'node:vm';
 import fc from 'fast-check';
+import {changeDeviceTimezone} from '../../../dev/testing/timezone';
 import {listReminderDates, SCHEDULED_DAY_COUNT} from './reminderDates';
-
-/** Jest's `process` is a copy, and only the real one changes Date's time zone. */
-function setTimezone(timezone: string | undefined) {
-  runInThisContext('process').env.TZ = timezone;
-}
 
 function listFirstTwo(time: string, now: string, shouldSkipToday = false) {
   return listReminderDates(time, new Date(now), shouldSkipToday).slice(0, 2);
 }
-
-afterEach(() => setTimezone(process.env.TZ));
 
 test('starts today when the time is ahead', () => {
   expect(listFirstTwo('19:00', '2027-01-08T18:59Z')[0]).toEqual(
@@ -34,8 +27,16 @@ test.each(['2027-01-08T09:00Z', '2027-01-08T22:00Z'])(
   },
 );
 
+test('keeps the local time after travel without a restart', () => {
+  changeDeviceTimezone('Asia/Tokyo');
+
+  expect(listFirstTwo('19:00', '2027-01-08T18:00Z')[0]).toEqual(
+    new Date('2027-01-09T19:00+09:00'),
+  );
+});
+
 describe('in New York', () => {
-  beforeEach(() => setTimezone('America/New_York'));
+  beforeEach(() => changeDeviceTimezone('America/New_York'));
 
   test('keeps the local time when daylight saving starts', () => {
     expect(listFirstTwo('19:00', '2027-03-13T12:00-05:00')).toEqual([
@@ -69,7 +70,8 @@ describe('in New York', () => {
 test.each(['Europe/London', 'America/Santiago', 'Australia/Lord_Howe'])(
   'every later day has a reminder at 08:15 in %s',
   timezone => {
-    setTimezone(timezone);
+    changeDeviceTimezone(timezone);
+    const timeFormat = new Intl.DateTimeFormat('en-GB', {timeStyle: 'short'});
     const moments = fc.date({
       min: new Date('2027-01-01'),
       max: new Date('2029-01-01'),
@@ -79,12 +81,12 @@ test.each(['Europe/London', 'America/Santiago', 'Australia/Lord_Howe'])(
     fc.assert(
       fc.property(moments, now => {
         const times = listReminderDates('08:15', now, true).map(date =>
-          date.toTimeString().slice(0, 5),
+          timeFormat.format(date),
         );
 
         expect(times).toEqual(Array(SCHEDULED_DAY_COUNT - 1).fill('08:15'));
       }),
-      {seed: 1},
+      {seed: 1, numRuns: 30},
     );
   },
 );

@@ -1,3 +1,5 @@
+import {fromWallClock, toWallClock} from '../../shared/time';
+
 /** iOS keeps at most 64 pending notifications. */
 export const SCHEDULED_DAY_COUNT = 30;
 
@@ -13,17 +15,10 @@ export function listReminderDates(
   now: Date,
   shouldSkipToday: boolean,
 ): Date[] {
-  const [hour, minute] = time.split(':').map(Number);
-  const dates = Array.from(
-    {length: SCHEDULED_DAY_COUNT},
-    (_, dayOffset) =>
-      new Date(
-        now.getFullYear(),
-        now.getMonth(),
-        now.getDate() + dayOffset,
-        hour,
-        minute,
-      ),
+  const [hour = 0, minute = 0] = time.split(':').map(Number);
+  const today = toWallClock(now).startOf('day').hour(hour).minute(minute);
+  const dates = Array.from({length: SCHEDULED_DAY_COUNT}, (_, dayOffset) =>
+    fromWallClock(today.add(dayOffset, 'day')),
   );
   return dates
     .slice(shouldSkipToday ? 1 : 0)

@@ -99,3 +99,14 @@ it('signs out on Back, so that another account can be used', async () => {
 
   expect(await screen.findByText('Continue with e-mail')).toBeOnTheScreen();
 });
+
+it('reports a keychain failure on Back', async () => {
+  const {services} = await openNameScreen();
+  jest
+    .spyOn(services.tokenStorage, 'clear')
+    .mockRejectedValue(new Error('keychain is locked'));
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/couldn’t sign you out/)).toBeOnTheScreen();
+});

@@ -1,10 +1,10 @@
+export type {DateInput} from '../time';
 export {
   countCalendarDays,
   formatLongDate,
   formatRelativeDate,
   formatShortDate,
   formatTime,
-  type DateInput,
 } from './dates';
 export {formatDuration, formatInterval} from './durations';
 export {
@@ -14,3 +14,4 @@ export {
   formatPercent,
 } from './numbers';
 export {countCharacters, getInitial, joinDetails, joinSentences} from './text';
+export {useFormatTime} from './useFormatTime';

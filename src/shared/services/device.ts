@@ -17,10 +17,12 @@ export interface SharedFile {
   content: Blob;
 }
 
-/** Both methods also resolve when the user dismisses the sheet. */
+/** The share methods also resolve when the user dismisses the sheet. */
 export interface ShareSheet {
   shareText(message: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `shareFile` left on this device. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface Links {

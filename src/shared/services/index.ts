@@ -6,3 +6,4 @@ export type * from './pickers';
 export type * from './push';
 export * from './services';
 export type * from './storage';
+export * from './useSharedFileDeletion';

@@ -35,6 +35,7 @@ export interface Services {
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
   haptics: Haptics;
   links: Links;
+  uses24HourClock: () => boolean;
   /** Returns a random UUID. */
   createId: () => string;
 }

@@ -1,6 +1,8 @@
 import dayjs, {type Dayjs} from 'dayjs';
 
-/** The date in the device's time zone, as the API's YYYY-MM-DD. */
-export function toLocalDate(time: Date | Dayjs): string {
-  return dayjs(time).format('YYYY-MM-DD');
+import {type DateInput, toWallClock} from './wallClock';
+
+/** The API's YYYY-MM-DD for an instant in the device's time zone, or for a wall clock. */
+export function toLocalDate(time: DateInput | Dayjs): string {
+  return (dayjs.isDayjs(time) ? time : toWallClock(time)).format('YYYY-MM-DD');
 }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {isPermanentRefusal} from '../../../shared/api';
 import type {FailureDescription} from '../../../shared/ui';
 import {useSendEmailCode} from '../api/signInMutations';
@@ -32,6 +33,8 @@ export function useEmailForm(onSent: (email: string) => void): EmailForm {
     if (!isPlausibleEmailAddress(email)) {
       setIsMalformed(true);
     } else if (!sending.isPending) {
+      // The code screen's KeyboardAvoidingView ignores a keyboard that is already open.
+      Keyboard.dismiss();
       sending.mutate(email, {onSuccess: () => onSent(email)});
     }
   }
