@@ -1,9 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import {useTimezoneSync} from '../../entities/user';
+import {useDeletionRecovery} from '../../features/account-deletion';
+import {ReceiptSyncProvider} from '../../features/membership';
+import {usePushTokenSync, useReminderSync} from '../../features/reminder';
 
-/** Keeps the device and the server in step while a user is signed in, on every screen. */
+/** Synchronizes the device and the server while a user is signed in, on every screen. */
 export function AccountSync({children}: {children: ReactNode}): ReactElement {
   useTimezoneSync();
-  return <>{children}</>;
+  useReminderSync();
+  usePushTokenSync();
+  useDeletionRecovery();
+  return <ReceiptSyncProvider>{children}</ReceiptSyncProvider>;
 }

@@ -3,6 +3,7 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {selectSession, useRestoreSession} from '../../entities/session';
+import {useReminderCancellation} from '../../features/reminder';
 import {LaunchScreen} from '../../screens/LaunchScreen';
 import {ApiContext, createApiClient, createTransport} from '../../shared/api';
 import {useServices} from '../../shared/services';
@@ -29,6 +30,7 @@ export function SessionScope({children}: {children: ReactNode}): ReactElement {
 }
 
 function SignedOutScope({children}: {children: ReactNode}): ReactElement {
+  useReminderCancellation();
   const {config, fetch} = useServices();
   const [queryClient] = useState(createQueryClient);
   const [api] = useState(() =>

@@ -1,0 +1,45 @@
+import {useEffect} from 'react';
+import {useStore} from 'react-redux';
+
+import {
+  selectSession,
+  sessionEnded,
+  useAccount,
+} from '../../../entities/session';
+import {useIsForeground, useIsOnline} from '../../../shared/lifecycle';
+import {
+  eraseIfDeletionPending,
+  resolvePendingDeletion,
+} from '../model/deletion';
+
+type SessionState = Parameters<typeof selectSession>[0];
+
+/** Completes a deletion on this device after the response to `DELETE /me` was lost. */
+export function useDeletionRecovery(): void {
+  const account = useAccount();
+  const store = useStore<SessionState>();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isForeground && isOnline) {
+      // The next foreground or reconnect repeats a request that fails.
+      resolvePendingDeletion(account).catch(() => undefined);
+    }
+  }, [account, isForeground, isOnline]);
+
+  useEffect(() => {
+    async function eraseDeletedAccount(): Promise<void> {
+      const {status} = selectSession(store.getState());
+      if (status === 'signedOut' && (await eraseIfDeletionPending(account))) {
+        // The 401 was not an expiry, so the sign-in screen must not report one.
+        store.dispatch(sessionEnded({hasExpired: false}));
+      }
+    }
+
+    // The end of the session unmounts this hook.
+    return () => {
+      eraseDeletedAccount().catch(() => undefined);
+    };
+  }, [account, store]);
+}

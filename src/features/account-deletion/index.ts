@@ -1,0 +1,2 @@
+export {useDeletionRecovery} from './hooks/useDeletionRecovery';
+export {DeleteAccountSheet} from './ui/DeleteAccountSheet';

@@ -1,0 +1,165 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {addSampleProfile} from '../../../../dev/samples/profile';
+import {
+  advanceTime,
+  createTestEnvironment,
+  type TestEnvironment,
+} from '../../../../dev/testing';
+import {
+  pressControl,
+  renderFeed,
+  setOnline,
+} from '../../../../dev/testing/feed';
+import {renderSettings} from '../../../../dev/testing/settings';
+import type {User} from '../../../shared/api';
+
+/** Longer than the throttle of the query cache's writes. */
+const LATE_WRITE_TIME_MS = 3_000;
+
+async function openSheet(user?: Partial<User>) {
+  const environment = createTestEnvironment({user});
+  environment.services.push.permission = 'granted';
+  addSampleProfile(environment);
+  await renderSettings(environment);
+  await advanceTime(LATE_WRITE_TIME_MS);
+  await pressControl('Delete account');
+  return environment;
+}
+
+/** Lists every key on the device, the tokens' included, after any late write. */
+async function listDeviceKeys({storage}: TestEnvironment) {
+  await advanceTime(LATE_WRITE_TIME_MS);
+  return storage.getAllKeys();
+}
+
+function getCacheKey({account}: TestEnvironment) {
+  return `account/${account.user.id}/queryCache`;
+}
+
+it('lists what the user will lose', async () => {
+  await openSheet();
+
+  expect(screen.getByText('21 ratings and level 35')).toBeOnTheScreen();
+  expect(screen.getByText(/^862 answers/)).toBeOnTheScreen();
+});
+
+it('warns a member that billing continues, and links to the store', async () => {
+  const {services} = await openSheet({isMember: true, memberNumber: 7});
+
+  await userEvent.press(screen.getByRole('link', {name: /subscription/}));
+
+  expect(screen.getByText(/keeps billing/)).toBeOnTheScreen();
+  expect(services.links.openedUrls).toEqual([
+    expect.stringContaining('/account/subscriptions'),
+  ]);
+});
+
+it('deletes nothing when the user keeps the account', async () => {
+  const {api} = await openSheet();
+
+  await pressControl('Keep my account');
+
+  expect(api.listRequests('DELETE /me')).toEqual([]);
+});
+
+it('leaves only other users’ keys on the device', async () => {
+  const environment = await openSheet();
+  await environment.storage.setItem('account/other/answerQueue', '{}');
+
+  await pressControl('Delete account');
+
+  expect(environment.api.state.accounts).toEqual([]);
+  expect(await listDeviceKeys(environment)).toEqual([
+    'account/other/answerQueue',
+  ]);
+});
+
+it('cancels the reminder', async () => {
+  const {services} = await openSheet({reminderTime: '19:30'});
+
+  await pressControl('Delete account');
+
+  expect(services.push.scheduledReminder).toBeNull();
+});
+
+it('deletes the account while the device’s storage is full', async () => {
+  const environment = await openSheet();
+  environment.storage.isFull = true;
+
+  await pressControl('Delete account');
+
+  expect(await listDeviceKeys(environment)).toEqual([]);
+});
+
+it('shows the failure offline', async () => {
+  await setOnline(await openSheet(), false);
+
+  await pressControl('Delete account');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/You’re offline/);
+});
+
+it('keeps the device’s data at a sign-out after a refused deletion', async () => {
+  const environment = await openSheet();
+  environment.api.refuseRoute('DELETE /me', 'internal_error');
+  await pressControl('Delete account');
+  await pressControl('Keep my account');
+
+  await pressControl('Sign out');
+  await pressControl('Sign out');
+
+  expect(await listDeviceKeys(environment)).toContain(getCacheKey(environment));
+});
+
+it('does not mistake an expired session for a deletion', async () => {
+  const environment = await openSheet();
+  environment.api.state.accessTokens.clear();
+  environment.api.state.refreshTokens.clear();
+
+  await pressControl('Delete account');
+
+  expect(await listDeviceKeys(environment)).toContain(getCacheKey(environment));
+});
+
+describe('when the response is lost', () => {
+  async function deleteAndDisconnect() {
+    const environment = await openSheet();
+    environment.api.interceptRoute('DELETE /me', handle => {
+      handle();
+      environment.services.network.setOnline(false);
+      throw new TypeError('Network request failed');
+    });
+    await pressControl('Delete account');
+    await advanceTime(LATE_WRITE_TIME_MS);
+    return environment;
+  }
+
+  it('erases the device at once while the server is reachable', async () => {
+    const environment = await openSheet();
+    environment.api.loseNextResponse('DELETE /me');
+
+    await pressControl('Delete account');
+
+    expect(await listDeviceKeys(environment)).toEqual([]);
+  });
+
+  it('erases the device on reconnect', async () => {
+    const environment = await deleteAndDisconnect();
+
+    await setOnline(environment, true);
+
+    expect(await listDeviceKeys(environment)).toEqual([]);
+  });
+
+  it('erases the device on the next start', async () => {
+    const environment = await deleteAndDisconnect();
+    screen.unmount();
+    await advanceTime(LATE_WRITE_TIME_MS);
+
+    environment.services.network.setOnline(true);
+    await renderFeed(environment);
+
+    expect(await listDeviceKeys(environment)).toEqual([]);
+  });
+});

@@ -1,0 +1,1 @@
+export {DataExportRow} from './ui/DataExportRow';

@@ -1,0 +1,1 @@
+export {LegalLinkRow} from './ui/LegalLinkRow';

@@ -1,0 +1,1 @@
+export {PhotoRow} from './ui/PhotoRow';

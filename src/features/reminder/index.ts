@@ -1,0 +1,6 @@
+export {usePushTokenSync} from './hooks/usePushTokenSync';
+export {
+  useReminderCancellation,
+  useReminderSync,
+} from './hooks/useReminderSync';
+export {ReminderSettings} from './ui/ReminderSettings';

@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useIsCompact} from '../../../shared/theme';
+import {NavBar, Rays, Screen} from '../../../shared/ui';
+import {useOfferStyles} from '../styles';
+import {OfferHero} from './OfferHero';
+
+interface OfferLayoutProps {
+  /** False gives the benefits' space to a message in the panel. */
+  hasBenefits?: boolean;
+  /** The primary button. A compact screen pins it below the scrolling content. */
+  action?: ReactNode;
+  /** Shown last in the panel. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The membership's pitch above a panel that holds `children`. */
+export function OfferLayout({
+  hasBenefits = true,
+  action,
+  footer,
+  children,
+}: OfferLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  const styles = useOfferStyles();
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+
+  return (
+    <Screen background="stage" edges={['top']}>
+      <Rays centerY={insets.top + 124} radius={300} />
+      <NavBar leading="close" onLeadingPress={navigation.goBack} isOnStage />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <OfferHero hasBenefits={hasBenefits} />
+        <View style={styles.panel}>
+          {children}
+          <View style={styles.actions}>
+            {!isCompact && action}
+            {footer}
+          </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.bottomBar, {paddingBottom: insets.bottom}]}>
+        {isCompact && action ? (
+          <View style={styles.pinnedAction}>{action}</View>
+        ) : null}
+      </View>
+    </Screen>
+  );
+}
