@@ -1,4 +1,4 @@
-// npm run screenshots -- [name-prefix] [--size 390x844] [--scheme light] [--reduced-motion] [--url URL]
+// npm run screenshots -- [name-prefix...] [--size 390x844] [--scheme light] [--reduced-motion] [--url URL]
 import type {AddressInfo} from 'node:net';
 
 import {chromium} from '@playwright/test';
@@ -38,10 +38,12 @@ async function captureGallery(
   options: Options,
 ): Promise<string[]> {
   const scenarios = (await listScenarios(gallery)).filter(({name}) =>
-    name.startsWith(options.namePrefix),
+    options.namePrefixes.some(prefix => name.startsWith(prefix)),
   );
   if (scenarios.length === 0) {
-    throw new Error(`No scenario name starts with "${options.namePrefix}"`);
+    throw new Error(
+      `No scenario name starts with ${options.namePrefixes.join(' or ')}`,
+    );
   }
   const semaphore = new Semaphore(concurrentPageCount);
   const captures = await Promise.all(

@@ -8,6 +8,8 @@ import {performSteps, waitUntilSettled} from './steps';
 
 export const outputDirectory = '.output/screenshots';
 
+const navigationTimeoutMs = 90_000;
+
 export interface Gallery {
   browser: Browser;
   url: string;
@@ -37,7 +39,7 @@ export async function listScenarios(
   gallery: Gallery,
 ): Promise<ScenarioSummary[]> {
   const page = await gallery.browser.newPage();
-  await page.goto(gallery.url);
+  await page.goto(gallery.url, {timeout: navigationTimeoutMs});
   await throwOnPageError(page);
   const scenarios = await page.evaluate(() => window.gallery.scenarios);
   await page.close();
@@ -60,7 +62,7 @@ async function openPage(
     viewport,
   });
   page.setDefaultTimeout(20_000);
-  page.setDefaultNavigationTimeout(90_000);
+  page.setDefaultNavigationTimeout(navigationTimeoutMs);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
   return page;

@@ -9,7 +9,7 @@ export interface Device {
 export type ColorScheme = 'light' | 'dark';
 
 export interface Options {
-  namePrefix: string;
+  namePrefixes: string[];
   devices: Device[];
   colorSchemes: ColorScheme[];
   isMotionReduced: boolean;
@@ -62,7 +62,7 @@ export function parseOptions(): Options {
     devices.map(({size}) => size),
   );
   return {
-    namePrefix: positionals[0] ?? '',
+    namePrefixes: positionals.length > 0 ? positionals : [''],
     devices: devices.filter(({size}) => sizes.includes(size)),
     colorSchemes: selectChoices('--scheme', values.scheme, colorSchemes),
     isMotionReduced: values['reduced-motion'],

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Snackbar as PaperSnackbar, Portal} from 'react-native-paper';
 import {createRequiredContext} from '../../context';
-import {radii} from '../../theme';
+import {maxFontScales, radii, sizes} from '../../theme';
 import {useAnnouncement} from '../feedback/useAnnouncement';
 
 export interface SnackbarAction {
@@ -34,7 +34,14 @@ export function Snackbar({
     <Portal>
       <PaperSnackbar
         visible
-        action={action}
+        action={
+          action && {
+            ...action,
+            contentStyle: styles.action,
+            maxFontSizeMultiplier: maxFontScales.large,
+          }
+        }
+        maxFontSizeMultiplier={maxFontScales.regular}
         duration={
           action ? PaperSnackbar.DURATION_MEDIUM : PaperSnackbar.DURATION_SHORT
         }
@@ -48,6 +55,7 @@ export function Snackbar({
 }
 
 const styles = StyleSheet.create({
+  action: {minHeight: sizes.touchTarget},
   wrapper: {bottom: TAB_BAR_CLEARANCE},
   snackbar: {borderRadius: radii.control, marginHorizontal: 16},
 });

@@ -25,7 +25,7 @@ export function AnsweredQuestion({
       </Text>
       {optionOrder.map((optionIndex, position) => {
         const mark = getOptionMark(answer, optionIndex);
-        if (layout.isAbridged && mark === 'none') {
+        if (layout.hasMarkedOptionsOnly && mark === 'none') {
           return null;
         }
         return (

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {FeedCard} from '../../../../shared/api';
-import {categoryPalettes, createFade, spacing} from '../../../../shared/theme';
-import {Entrance, Icon, LinearFill, Text} from '../../../../shared/ui';
+import {categoryPalettes, spacing} from '../../../../shared/theme';
+import {Entrance, Icon, Text} from '../../../../shared/ui';
 import {categoryIcons, TierBadge} from '../../../rating';
 import {TopicBackdrop} from '../art/TopicBackdrop';
 
@@ -12,7 +12,7 @@ interface ArtBannerProps {
   isAnimated: boolean;
 }
 
-const TITLES_WIDTH = 146;
+const MAX_TITLES_WIDTH = 156;
 const MAX_LARGE_TOPIC_LENGTH = 12;
 
 /** The top of an open question. It takes the height that the options leave. */
@@ -28,13 +28,19 @@ export function ArtBanner({card, isAnimated}: ArtBannerProps): ReactElement {
         style={[StyleSheet.absoluteFill, styles.art]}>
         <TopicBackdrop artKey={card.artKey} category={card.category} />
       </Entrance>
-      {/* In a tall banner the art reaches behind the titles. */}
-      <LinearFill
-        gradient={createFade(dark, [0.9, 0], [0.25, 0.48])}
-        angle={55}
-      />
-      <TierBadge tier={card.tier} />
-      <View style={[styles.titles, {width: TITLES_WIDTH * fontScale}]}>
+      <View style={styles.badge}>
+        <TierBadge tier={card.tier} />
+      </View>
+      {/* In a tall banner the art reaches behind the titles, so they have a soft-edged backing. */}
+      <View
+        style={[
+          styles.titles,
+          {
+            maxWidth: MAX_TITLES_WIDTH * fontScale,
+            backgroundColor: dark,
+            boxShadow: `0 0 22px 18px ${dark}`,
+          },
+        ]}>
         <View style={styles.category}>
           <Icon name={categoryIcons[card.category]} size={15} tint={light} />
           <Text variant="overline" tint={light} style={styles.categoryName}>
@@ -68,7 +74,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   art: {transformOrigin: 'right top'},
-  titles: {maxWidth: '100%', gap: spacing.xs},
+  badge: {zIndex: 1},
+  titles: {gap: spacing.xs, borderRadius: spacing.xs},
   category: {flexDirection: 'row', gap: spacing.xs},
   categoryName: {flexShrink: 1},
 });

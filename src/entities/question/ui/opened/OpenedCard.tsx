@@ -103,11 +103,11 @@ export function OpenedCard({
             )}
           </View>
         </ScrollContainer>
-        {!isAnswered && layout.isScrolling && <ScrollHint />}
-        {answer.status === 'revealed' && layout.isScrolling && (
-          <PinnedResult answer={answer} {...resultProps} />
-        )}
       </View>
+      {layout.isScrolling && <ScrollHint status={answer.status} />}
+      {answer.status === 'revealed' && layout.isResultPinned && (
+        <PinnedResult answer={answer} {...resultProps} />
+      )}
     </Card>
   );
 }

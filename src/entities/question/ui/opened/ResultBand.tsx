@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
 import {defineStyles, useTheme, withOpacity} from '../../../../shared/theme';
 import {Icon, LinearFill, PopIn} from '../../../../shared/ui';
 import {RatingMeter} from './RatingMeter';
@@ -10,14 +11,24 @@ interface ResultBandProps extends ResultSummaryProps {
   trailing: ReactNode;
 }
 
+// Beside the sparkles, a longer name would wrap the rating.
+const MAX_SHORT_CATEGORY_LENGTH = 11;
+
 export function ResultBand({
   trailing,
   ...summaryProps
 }: ResultBandProps): ReactElement {
+  const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {gradients, isCompact} = useTheme();
   const styles = useStyleSheet();
   const {result, isCondensed, isAnimated} = summaryProps;
-  const hasSparkles = result.correct && !trailing && !isCondensed && !isCompact;
+  const hasSpareWidth =
+    !isCompact &&
+    fontScale <= 1 &&
+    t(`categories.${result.category}`).length <= MAX_SHORT_CATEGORY_LENGTH;
+  const hasSparkles =
+    result.correct && !trailing && !isCondensed && hasSpareWidth;
   return (
     <View
       style={[

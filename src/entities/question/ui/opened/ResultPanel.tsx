@@ -28,7 +28,7 @@ function Band({
   return (
     <ResultBand
       result={result}
-      isCondensed={layout.isScrolling}
+      isCondensed={layout.isResultPinned}
       isAnimated={isAnimated}
       trailing={
         layout.isAbridged &&
@@ -44,7 +44,7 @@ function Band({
   );
 }
 
-/** The result below the options. In a scrolling card it holds only the explanation. */
+/** The result below the options. Above a pinned result it holds only the explanation. */
 export function ResultPanel(props: ResultProps): ReactElement {
   const {answer, layout, isAnimated, onChooseGrade, onReport} = props;
   const {t} = useTranslation();
@@ -60,7 +60,7 @@ export function ResultPanel(props: ResultProps): ReactElement {
         spring="reveal"
         isAnimated={isAnimated}
         style={styles.growing}>
-        {!layout.isScrolling && <Band {...props} />}
+        {!layout.isResultPinned && <Band {...props} />}
         <Text variant="explanation" style={styles.explanation}>
           {answer.result.explanation}
         </Text>
@@ -72,7 +72,7 @@ export function ResultPanel(props: ResultProps): ReactElement {
             {onReport && <ReportButton onPress={onReport} />}
           </View>
         )}
-        {!layout.isScrolling && (
+        {!layout.isResultPinned && (
           <GradeRow answer={answer} onChooseGrade={onChooseGrade} />
         )}
       </Entrance>

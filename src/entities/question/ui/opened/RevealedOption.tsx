@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {joinSentences} from '../../../../shared/format';
 import {
+  maxFontScales,
   radii,
   spacing,
   type ColorName,
@@ -68,7 +69,11 @@ export function RevealedOption({
         {text}
       </Text>
       {isMarked && !isLabelHidden && (
-        <Text variant="caption" font="bold" color={labelColor}>
+        <Text
+          variant="caption"
+          font="bold"
+          color={labelColor}
+          maxFontSizeMultiplier={maxFontScales.large}>
           {pickLabel ?? correctLabel}
         </Text>
       )}

@@ -3,9 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {defineStyles, maxFontScales} from '../../../../shared/theme';
 import {Icon, Text} from '../../../../shared/ui';
+import type {AnswerState} from '../../model/answerState';
 
-/** A player has one guess, so must know that an option is out of view. */
-export function ScrollHint(): ReactElement {
+interface ScrollHintProps {
+  status: AnswerState['status'];
+}
+
+const hiddenContents = {
+  open: 'options',
+  locked: 'options',
+  revealed: 'explanation',
+  pending: 'message',
+  refused: 'message',
+} as const;
+
+/** Names what is out of view, since iOS shows no scroll bar at rest. */
+export function ScrollHint({status}: ScrollHintProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
   return (
@@ -15,7 +28,7 @@ export function ScrollHint(): ReactElement {
         variant="caption"
         color="textSecondary"
         maxFontSizeMultiplier={maxFontScales.large}>
-        {t('question.scrollHint')}
+        {t(`question.scrollHint.${hiddenContents[status]}`)}
       </Text>
     </View>
   );

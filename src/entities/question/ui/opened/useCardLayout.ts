@@ -7,9 +7,13 @@ export interface CardLayout {
   isHeaderCollapsed: boolean;
   /** The stem and options use smaller text. */
   isTextDense: boolean;
-  /** Unmarked options, option labels and prompts are hidden. */
+  /** Options that are neither picked nor correct are hidden after the answer. */
+  hasMarkedOptionsOnly: boolean;
+  /** Option labels and prompts are hidden. */
   isAbridged: boolean;
-  /** The body scrolls above a pinned result. */
+  /** The result is one line, pinned with the grades below the body. */
+  isResultPinned: boolean;
+  /** The body still overflows, so a hint says to scroll it. */
   isScrolling: boolean;
 }
 
@@ -21,7 +25,7 @@ interface CardLayoutResult {
   fitContent: () => void;
 }
 
-const LAST_STEP = 4;
+const LAST_STEP = 6;
 
 /**
  * Applies space savings, one step at a time, until the content fits the
@@ -55,7 +59,9 @@ export function useCardLayout(contentKey: string): CardLayoutResult {
     layout: {
       isHeaderCollapsed: step >= 1,
       isTextDense: step >= 2,
-      isAbridged: step >= 3,
+      hasMarkedOptionsOnly: step >= 3,
+      isAbridged: step >= 4,
+      isResultPinned: step >= 5,
       isScrolling: step >= LAST_STEP,
     },
     viewportRef,

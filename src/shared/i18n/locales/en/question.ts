@@ -9,7 +9,11 @@ export const question = {
   reviewLastSeen_other: 'Review · last seen {{count}} days ago',
   optionLetters: 'ABCD',
   oneGuess: 'One guess. Your tap locks it in.',
-  scrollHint: 'Scroll to see all four options',
+  scrollHint: {
+    options: 'Scroll to see all four options',
+    explanation: 'Scroll to read the explanation',
+    message: 'Scroll to see what’s next',
+  },
   checking: 'Locked in. Checking…',
   yourPick: 'Your pick',
   correctAnswer: 'Correct answer',
