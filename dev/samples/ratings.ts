@@ -7,7 +7,7 @@ import type {
   Streak,
   User,
 } from '../../src/shared/api';
-import {toLocalDate} from '../../src/shared/time/localDate';
+import {toLocalDate} from '../../src/shared/time';
 
 export const sampleLevel: Partial<User> = {
   level: 35,

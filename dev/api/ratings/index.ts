@@ -7,7 +7,7 @@ import type {
   TopicAccuracy,
 } from '../../../src/shared/api';
 import {categoryPalettes} from '../../../src/shared/theme';
-import {toLocalDate} from '../../../src/shared/time/localDate';
+import {toLocalDate} from '../../../src/shared/time';
 import type {Routes} from '../route';
 
 /** A category that a map omits answers as if it had no attempts. */

@@ -1,6 +1,8 @@
 import {createSampleRatings, createSampleStreak} from '../../samples/ratings';
 import {createProfileTabState} from '../../testing/navigationStates';
-import type {AppScenario, Scenario} from '../scenario';
+import {type AppScenario, goOffline, type Scenario} from '../scenario';
+import {setUpRegularPlayer} from './feed/setUp';
+import {answerSteps} from './profile/answerSteps';
 import {createProfileScenario} from './profile/createProfileScenario';
 import {disconnectRoute} from './profile/disconnectRoute';
 
@@ -45,6 +47,17 @@ const sampleScenarios: AppScenario[] = [
   {
     name: 'profile/offline',
     setUp: ({api}) => disconnectRoute(api, 'GET /ratings'),
+  },
+  {
+    name: 'profile/offline-with-data',
+    setUp: setUpRegularPlayer,
+    steps: [
+      {action: 'press', role: 'tab', name: 'Feed'},
+      ...answerSteps,
+      {action: 'waitForText', text: 'History, now'},
+      goOffline,
+      {action: 'press', role: 'tab', name: 'Profile'},
+    ],
   },
   {...longest, name: 'profile/longest'},
   {

@@ -1,5 +1,12 @@
 import {createProfileTabState} from '../../testing/navigationStates';
-import type {AppScenario, Scenario, Step} from '../scenario';
+import {
+  type AppScenario,
+  goOffline,
+  type Scenario,
+  type Step,
+} from '../scenario';
+import {setUpRegularPlayer} from './feed/setUp';
+import {answerSteps, waitForCard} from './profile/answerSteps';
 import {createProfileScenario} from './profile/createProfileScenario';
 
 const openMenu: Step = {action: 'press', name: 'Open menu'};
@@ -28,6 +35,17 @@ const sampleScenarios: AppScenario[] = [
 
 export const scenarios: Scenario[] = [
   ...sampleScenarios.map(createProfileScenario),
+  {
+    name: 'menu/sign-out-pending',
+    setUp: setUpRegularPlayer,
+    steps: [
+      waitForCard,
+      goOffline,
+      ...answerSteps,
+      openMenu,
+      {action: 'press', name: 'Sign out'},
+    ],
+  },
   {
     name: 'menu/fresh',
     initialNavigationState: createProfileTabState(),

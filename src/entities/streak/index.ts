@@ -1,5 +1,6 @@
 export {invalidateStreak, useStreakQuery} from './api/streakQueries';
 export * from './model/describeStreak';
+export {updateStreak} from './model/updateStreak';
 export {MiniCalendar} from './ui/MiniCalendar';
 export {StreakFlame} from './ui/StreakFlame';
 export {StreakPill} from './ui/StreakPill';

@@ -3,8 +3,6 @@ import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {categoryArtKeys} from '../../../assets/topics';
-import {TopicBackdrop} from '../../entities/question';
 import {
   formatRating,
   invalidateRatings,
@@ -21,10 +19,10 @@ import {
   QueryContent,
   Text,
 } from '../../shared/ui';
+import {CategoryArt} from './components/CategoryArt';
 import {HistoryCards} from './components/HistoryCards';
 import {HistorySkeleton} from './components/HistorySkeleton';
 import {RatingHeader} from './components/RatingHeader';
-import {useStyleSheet} from './styles';
 
 export function CategoryDetailScreen({
   navigation,
@@ -32,7 +30,6 @@ export function CategoryDetailScreen({
 }: NativeStackScreenProps<ProfileStackRoutes, 'CategoryDetail'>): ReactElement {
   const {category} = route.params;
   const {t} = useTranslation();
-  const styles = useStyleSheet();
   const queryClient = useQueryClient();
   const {data: ratings} = useRatingsQuery();
   const historyQuery = useRatingHistoryQuery(category);
@@ -58,13 +55,7 @@ export function CategoryDetailScreen({
         gradient: createGradient([dark, dark]),
       }}
       headerColor={dark}
-      backdrop={
-        <TopicBackdrop
-          artKey={categoryArtKeys[category]}
-          category={category}
-          style={styles.backdrop}
-        />
-      }
+      backdrop={<CategoryArt category={category} />}
       heading={
         <Text role="heading" variant="heading" color="onStage">
           {title}

@@ -1,18 +1,12 @@
 import {defineStyles} from '../../shared/theme';
 
-export const useStyleSheet = defineStyles(({gutter, isCompact, spacing}) => ({
-  // A fixed size keeps the art clear of the rating when large text makes the header taller.
-  backdrop: {
-    top: undefined,
-    bottom: 0,
-    right: -spacing.sm,
-    height: isCompact ? 186 : 236,
-  },
+export const useStyleSheet = defineStyles(({gutter, spacing}) => ({
   card: {gap: spacing.md, padding: gutter},
   cardHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
 }));

@@ -15,7 +15,7 @@ export const useStyleSheet = defineStyles(({isCompact, spacing}) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    gap: 6,
   },
   rowValue: {alignItems: 'flex-end'},
   chevron: {marginLeft: spacing.xxs - spacing.md},

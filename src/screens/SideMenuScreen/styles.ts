@@ -30,6 +30,6 @@ export const useStyleSheet = defineStyles(
       gap: spacing.md,
       paddingBottom: spacing.md,
     },
-    footerTexts: {flex: 1},
+    texts: {flex: 1},
   }),
 );

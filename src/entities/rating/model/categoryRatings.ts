@@ -23,7 +23,10 @@ export function rankCategories(ratings: CategoryRating[]): RatedCategory[] {
 }
 
 /** "1,262", or "1,164?" while the rating is provisional. */
-export function formatRating(t: TFunction, entry: RatedCategory): string {
+export function formatRating(
+  t: TFunction,
+  entry: Pick<RatedCategory, 'rating' | 'isProvisional'>,
+): string {
   const rating = formatNumber(entry.rating);
   return entry.isProvisional
     ? t('profile.provisional.rating', {rating})

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type {Streak} from '../../../shared/api';
-import {toLocalDate} from '../../../shared/time/localDate';
+import {toLocalDate} from '../../../shared/time';
 
 const DAYS_PER_WEEK = 7;
 

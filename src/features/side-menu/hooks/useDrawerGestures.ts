@@ -43,7 +43,14 @@ export function useDrawerGestures(
     onUpdate: ({translationX}) => {
       progress.set(clamp(translationX / width, 0, 1));
     },
-    onDeactivate: handleRelease,
+    onDeactivate: event => {
+      // Android's own back gesture cancels a drag from the same edge.
+      if (event.canceled) {
+        scheduleOnRN(closeMenu);
+      } else {
+        handleRelease(event);
+      }
+    },
   });
 
   const closeGesture = usePanGesture({

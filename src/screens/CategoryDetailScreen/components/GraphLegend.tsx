@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   entries: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     rowGap: spacing.xs,
   },
   entry: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},

@@ -67,11 +67,11 @@ function Unrated({category}: {category: Category}): ReactElement {
   );
 }
 
-const useStyleSheet = defineStyles(({gutter, spacing}) => ({
+const useStyleSheet = defineStyles(({gutter, isCompact, spacing}) => ({
   header: {
     justifyContent: 'center',
     gap: 6,
-    minHeight: 104,
+    minHeight: isCompact ? 104 : 120,
     marginTop: gutter - spacing.xs,
     marginLeft: spacing.xs,
   },

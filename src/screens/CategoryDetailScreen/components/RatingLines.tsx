@@ -38,7 +38,7 @@ export function RatingLines({geometry, width}: RatingLinesProps): ReactElement {
         style={{width, height: PLOT_HEIGHT}}>
         <Defs>
           <LinearGradient id={gradientId} x2="0%" y2="100%">
-            {renderStops(createFade(colors.primary, [0.25, 0], [0, 0.75]))}
+            {renderStops(createFade(colors.primary, [0.2, 0], [0, 0.7]))}
           </LinearGradient>
         </Defs>
         {start && (

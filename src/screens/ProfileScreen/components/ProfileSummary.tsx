@@ -76,8 +76,12 @@ function Figure({label, value}: {label: string; value?: string}): ReactElement {
   );
 }
 
-const useStyleSheet = defineStyles(({colors, gutter, spacing}) => ({
-  summary: {flexDirection: 'row', marginTop: gutter - spacing.xxs},
+const useStyleSheet = defineStyles(({colors, gutter, isCompact, spacing}) => ({
+  summary: {
+    flexDirection: 'row',
+    marginTop: gutter - spacing.xxs,
+    marginHorizontal: isCompact ? -gutter : 0,
+  },
   figure: {flex: 1},
   divider: {width: 1, backgroundColor: colors.stageDivider},
 }));

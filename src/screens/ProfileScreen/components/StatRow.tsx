@@ -1,5 +1,5 @@
 import {type NavigationProp, useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -18,7 +18,12 @@ import {maxFontScales, useIsCompact} from '../../../shared/theme';
 import {Icon, Text, Touchable} from '../../../shared/ui';
 import {useStyleSheet} from '../styles';
 
-export function StatRow({entry}: {entry: CategoryRating}): ReactElement {
+/** Memoized, because Profile stays mounted while each answer changes one rating. */
+export const StatRow = memo(function StatRowContent({
+  entry,
+}: {
+  entry: CategoryRating;
+}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
   const isCompact = useIsCompact();
@@ -68,4 +73,4 @@ export function StatRow({entry}: {entry: CategoryRating}): ReactElement {
       />
     </Touchable>
   );
-}
+});

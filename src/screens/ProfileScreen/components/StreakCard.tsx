@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useStreakStatus} from '../../../entities/answer-queue';
 import {
   describeStreak,
   describeStreakLength,
@@ -9,9 +10,11 @@ import {
   MiniCalendar,
   StreakFlame,
   StreakSheet,
+  updateStreak,
   useStreakQuery,
 } from '../../../entities/streak';
 import {useOpenFeed} from '../../../shared/navigation';
+import {toLocalDate, useCurrentMinute} from '../../../shared/time';
 import {Card, Icon, ListRow, Text, Touchable} from '../../../shared/ui';
 import {useStyleSheet} from '../styles';
 import {StatListSkeleton} from './StatListSkeleton';
@@ -20,7 +23,9 @@ export function StreakCard(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
   const openFeed = useOpenFeed();
-  const {data: streak, isLoadingError, refetch} = useStreakQuery();
+  const {data: fetchedStreak, isLoadingError, refetch} = useStreakQuery();
+  const status = useStreakStatus();
+  const deviceDate = toLocalDate(useCurrentMinute());
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function handlePlay(): void {
@@ -40,9 +45,10 @@ export function StreakCard(): ReactElement {
       </Card>
     );
   }
-  if (!streak) {
+  if (!fetchedStreak) {
     return <StatListSkeleton rowCount={1} />;
   }
+  const streak = updateStreak(fetchedStreak, status, deviceDate);
   return (
     <Card>
       <Touchable

@@ -11,7 +11,11 @@ import {
   withOpacity,
 } from '../../../shared/theme';
 import {Text} from '../../../shared/ui';
-import {computeRangePositions} from '../model/chartGeometry';
+import {
+  boundNames,
+  computeLabelPositions,
+  computeRangePositions,
+} from '../model/chartGeometry';
 
 const BAR_CENTER_Y = 40;
 const BAR_HEIGHT = 12;
@@ -33,12 +37,13 @@ export function ChangeRange({change, color}: ChangeRangeProps): ReactElement {
   const {colors} = useTheme();
   const styles = useStyleSheet();
   const positions = computeRangePositions(change);
+  const labelPositions = computeLabelPositions(positions);
   return (
     <View aria-hidden style={styles.chart}>
       <View style={styles.plot}>
         <View style={styles.worseSide} />
-        <View style={styles.zeroLine} />
         <View style={styles.betterSide} />
+        <View style={styles.zeroLine} />
         <View
           style={[
             styles.bar,
@@ -58,14 +63,17 @@ export function ChangeRange({change, color}: ChangeRangeProps): ReactElement {
             },
           ]}
         />
-        {(['lowerBound', 'upperBound'] as const).map(bound => (
+        {boundNames.map(bound => (
           <Text
             key={bound}
             variant="label"
             color={color}
             align="center"
             allowFontScaling={false}
-            style={[styles.boundLabel, {left: toPercentage(positions[bound])}]}>
+            style={[
+              styles.boundLabel,
+              {left: toPercentage(labelPositions[bound])},
+            ]}>
             {formatDelta(change[bound])}
           </Text>
         ))}
@@ -104,8 +112,12 @@ const useStyleSheet = defineStyles(({colors, radii, spacing}) => ({
   betterSide: {flex: 1, backgroundColor: colors.successSoft},
   // It starts below the bounds' labels, which may lie on the center.
   zeroLine: {
+    position: 'absolute',
+    top: BAR_CENTER_Y - BAR_HEIGHT,
+    bottom: 0,
+    left: '50%',
     width: 2,
-    marginTop: BAR_CENTER_Y - BAR_HEIGHT,
+    marginLeft: -1,
     backgroundColor: colors.borderStrong,
   },
   bar: {

@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../shared/services';
-import {useServerClock} from '../../../shared/time';
-import {toLocalDate} from '../../../shared/time/localDate';
+import {toLocalDate, useServerClock} from '../../../shared/time';
 
 interface StartDateDialogProps {
   startDate: string | null;

@@ -4,8 +4,13 @@ export type PeriodName = 'before' | 'after';
 
 export const periodNames: PeriodName[] = ['before', 'after'];
 
+type BoundName = 'lowerBound' | 'upperBound';
+
+export const boundNames: BoundName[] = ['lowerBound', 'upperBound'];
+
 /** The farthest bound lies this far from the center, which leaves room for its label. */
-const MAX_CENTER_DISTANCE = 0.42;
+const MAX_CENTER_DISTANCE = 0.4;
+export const LABEL_WIDTH_RATIO = 0.2;
 /** One scale for every report, so that a small change looks small. */
 const RATING_POINTS_PER_HEIGHT_UNIT = 6;
 const MAX_EXTRA_HEIGHT = 64;
@@ -25,6 +30,20 @@ export function computeRangePositions(
     estimate: getPosition(change.estimate),
     upperBound: getPosition(change.upperBound),
   };
+}
+
+/** The labels' centers: above their bounds, unless the range is too narrow for both. */
+export function computeLabelPositions({
+  lowerBound,
+  upperBound,
+}: Record<BoundName, number>): Record<BoundName, number> {
+  const halfDistance = Math.max(upperBound - lowerBound, LABEL_WIDTH_RATIO) / 2;
+  const maxOffset = MAX_CENTER_DISTANCE - halfDistance;
+  const middle = Math.min(
+    0.5 + maxOffset,
+    Math.max(0.5 - maxOffset, (lowerBound + upperBound) / 2),
+  );
+  return {lowerBound: middle - halfDistance, upperBound: middle + halfDistance};
 }
 
 /** How far each period's column rises above the shorter one. */

@@ -11,7 +11,7 @@ export function MenuFooter(): ReactElement {
   return (
     <View style={[styles.section, styles.footer]}>
       <Logo size={36} />
-      <View style={styles.footerTexts}>
+      <View style={styles.texts}>
         <Text variant="subheading" font="displayExtraBold">
           {t('common.appName')}
         </Text>

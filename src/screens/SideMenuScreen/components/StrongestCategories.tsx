@@ -18,17 +18,22 @@ const TILE_COUNT = 3;
 export function StrongestCategories(): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyleSheet();
-  const {data: ratings = []} = useRatingsQuery();
-  const strongest = rankCategories(ratings).slice(0, TILE_COUNT);
-  if (strongest.length === 0) {
+  const {data: ratings} = useRatingsQuery();
+  if (!ratings) {
     return null;
   }
+  const strongest = rankCategories(ratings).slice(0, TILE_COUNT);
   return (
     <View style={styles.section}>
       <Text role="heading" variant="overline" color="textSecondary">
         {t('sideMenu.strongest')}
       </Text>
       <View style={styles.tiles}>
+        {strongest.length === 0 && (
+          <Text variant="small" color="textSecondary" style={styles.texts}>
+            {t('sideMenu.noStrongest')}
+          </Text>
+        )}
         {strongest.map(entry => (
           <View
             key={entry.category}

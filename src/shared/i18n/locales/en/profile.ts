@@ -10,7 +10,7 @@ export const profile = {
     'Chart of your ratings in every subject. The list below has each one.',
   blank: {
     title: 'A blank sheet',
-    message: 'Answer a challenge to make your first mark.',
+    message: 'Answer a challenge to make your first\u00A0mark.',
   },
   summary: {
     answered: 'Answered',
@@ -36,7 +36,7 @@ export const profile = {
     firstAttemptRating: 'First-try rating',
     firstAttemptExplanation:
       'Your first-try rating leaves out reviews, so it shows how you do on questions you’ve never seen.',
-    loadFailed: 'We couldn’t load this subject’s history.',
+    loadFailed: 'We couldn’t load this subject.',
   },
   attempts: {
     title_one: 'Last answer',

@@ -22,7 +22,7 @@ export const progress = {
     },
     no_clear_change: {
       title: 'No clear change',
-      message: 'So far, the difference is small enough to be luck.',
+      message: 'So far, the difference could be luck.',
     },
     dropped: {
       title: 'Dropped',
@@ -68,7 +68,7 @@ export const progress = {
     no_clear_change: {
       title: 'Study on, then check again',
       message:
-        'More new questions narrow the range, so that a smaller gain can show.',
+        'This doesn’t mean that studying failed. More new questions narrow the range, so that a real gain can show.',
     },
     dropped: {
       title: 'Go back over what you missed',
@@ -84,9 +84,9 @@ export const progress = {
     pickLaterDate: {
       title: 'Move your start date later',
       message_one:
-        'You’re {{count}} answer short before this date. Playing more can’t add answers to the past, but a later date can.',
+        'You’re {{count}} answer short before this date. Playing more can’t fill that gap; only a later date can.',
       message_other:
-        'You’re {{count}} answers short before this date. Playing more can’t add answers to the past, but a later date can.',
+        'You’re {{count}} answers short before this date. Playing more can’t fill that gap; only a later date can.',
       action: 'Pick a later date',
     },
     setBaseline: {

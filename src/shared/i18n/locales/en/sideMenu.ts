@@ -9,10 +9,11 @@ export const sideMenu = {
     free: 'Remove the daily limit',
   },
   strongest: 'Your strongest',
+  noStrongest: 'Answer a challenge, and your best subjects appear here.',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your ratings, streak and guilds stay with your account.',
+    message: 'Your ratings and guilds will be here when you come back.',
     pendingTitle_one: '{{count}} answer isn’t rated yet',
     pendingTitle_other: '{{count}} answers aren’t rated yet',
     pendingMessage_one:

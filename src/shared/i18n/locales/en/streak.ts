@@ -1,11 +1,11 @@
 export const streak = {
-  length_zero: 'No streak yet',
+  length_zero: 'Start a streak',
   length_one: '{{count}}-day streak',
   length_other: '{{count}}-day streak',
   today: {
     complete: 'Today is done',
     extend: 'One answer today keeps it',
-    start: 'One answer today starts it',
+    start: 'One answer a day is enough',
   },
   calendarTitle: 'Last {{weekCount}} weeks',
   longest_one: 'Longest: {{count}} day',
