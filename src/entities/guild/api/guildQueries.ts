@@ -7,6 +7,7 @@ import {
 import {
   type Category,
   type CategoryCoverage,
+  getErrorCode,
   type Guild,
   type GuildSummary,
   type LeaderboardEntry,
@@ -71,4 +72,16 @@ export function useCoverageQuery(
 /** Marks the list, and every guild with its leaderboards and coverage, as stale. */
 export function invalidateGuilds(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({queryKey: guildKeys.all});
+}
+
+export function refetchStaleGuildList(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    {queryKey: guildKeys.list, stale: true},
+    {cancelRefetch: false},
+  );
+}
+
+/** True when a guild query failed because the user is not in the guild, or it was deleted. */
+export function isGuildGone(error: unknown): boolean {
+  return getErrorCode(error) === 'not_found';
 }

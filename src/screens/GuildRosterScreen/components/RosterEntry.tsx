@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {
+  getGuildMemberName,
+  GuildMemberAvatar,
+  GuildMemberName,
+} from '../../../entities/guild';
+import type {GuildMember} from '../../../shared/api';
+import {formatLongDate} from '../../../shared/format';
+import {Icon, MemberBadge, Pill, Text, Touchable} from '../../../shared/ui';
+import {useStyleSheet} from '../styles';
+
+interface RosterEntryProps {
+  guildMember: GuildMember;
+  isOwner: boolean;
+  isRemovable: boolean;
+  onRemove: () => void;
+}
+
+export function RosterEntry({
+  guildMember,
+  isOwner,
+  isRemovable,
+  onRemove,
+}: RosterEntryProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyleSheet();
+  return (
+    <>
+      <GuildMemberAvatar guildMember={guildMember} size={40} />
+      <View accessible style={styles.rowTexts}>
+        <GuildMemberName guildMember={guildMember} />
+        <View style={styles.rowDetails}>
+          {guildMember.isMember && <MemberBadge />}
+          <Text variant="caption" font="medium" color="textSecondary">
+            {t('guilds.roster.joined', {
+              date: formatLongDate(guildMember.joinedAt),
+            })}
+          </Text>
+        </View>
+      </View>
+      {isOwner && <Pill label={t('guilds.owner')} tone="accent" size="small" />}
+      {isRemovable && (
+        <Touchable
+          aria-label={t('guilds.roster.remove', {
+            name: getGuildMemberName(t, guildMember),
+          })}
+          onPress={onRemove}
+          style={styles.removeButton}>
+          <Icon name="account-remove-outline" size={22} color="danger" />
+        </Touchable>
+      )}
+    </>
+  );
+}
