@@ -11,6 +11,7 @@ import {GuildDetailScreen} from '../../screens/GuildDetailScreen';
 import {GuildListScreen} from '../../screens/GuildListScreen';
 import {ProfileScreen} from '../../screens/ProfileScreen';
 import {SideMenuScreen} from '../../screens/SideMenuScreen';
+import {useOpenPendingInvitation} from '../../features/guilds';
 import {SideMenuDrawer} from '../../features/side-menu';
 import type {
   GuildStackRoutes,
@@ -24,6 +25,7 @@ const ProfileStack = createNativeStackNavigator<ProfileStackRoutes>();
 const GuildStack = createNativeStackNavigator<GuildStackRoutes>();
 
 export function TabNavigator(): ReactElement {
+  useOpenPendingInvitation();
   return (
     <SideMenuDrawer menu={<SideMenuScreen />}>
       <Tabs.Navigator

@@ -63,6 +63,7 @@ export class LiveConnection {
     this.isClosed = true;
     clearTimeout(this.reconnectTimer);
     this.socket?.close();
+    this.socket = null;
   }
 
   private async getAccessToken(): Promise<string> {

@@ -6,6 +6,7 @@ import {
 
 import {
   type ApiClient,
+  getErrorCode,
   type Guild,
   type GuildSummary,
   readData,
@@ -66,9 +67,16 @@ export function useRegenerateGuildCode(guildId: string): GuildMutation<void> {
 
 export function useRemoveGuildMember(guild: Guild): GuildMutation<string> {
   return useGuildMutation(async (api, userId) => {
-    await api.DELETE('/guilds/{guildId}/members/{userId}', {
-      params: {path: {guildId: guild.id, userId}},
-    });
+    try {
+      await api.DELETE('/guilds/{guildId}/members/{userId}', {
+        params: {path: {guildId: guild.id, userId}},
+      });
+    } catch (error) {
+      // A guild member who has just left needs no removal.
+      if (getErrorCode(error) !== 'not_found') {
+        throw error;
+      }
+    }
     return {
       ...guild,
       roster: guild.roster.filter(guildMember => guildMember.userId !== userId),

@@ -54,12 +54,14 @@ export function GuildActionsSheet({
       <ListGroup isPlain>
         <ListRow
           icon="chart-donut"
+          tone="primary"
           title={t('guilds.coverage.title')}
           onPress={() => navigation.navigate('GuildCoverage', params)}
         />
         {isOwner && (
           <ListRow
             icon="pencil"
+            tone="primary"
             title={t('guilds.actions.rename')}
             onPress={() => navigation.navigate('RenameGuild', params)}
           />
@@ -67,6 +69,7 @@ export function GuildActionsSheet({
         {isOwner && (
           <ListRow
             icon="refresh"
+            tone="primary"
             title={t('guilds.regenerate.action')}
             detail={t('guilds.regenerate.detail')}
             onPress={onRegenerateCode}
@@ -74,6 +77,7 @@ export function GuildActionsSheet({
         )}
         <ListRow
           icon={canRemove ? 'account-remove' : 'account-group'}
+          tone="primary"
           title={
             canRemove
               ? t('guilds.actions.removeGuildMember')

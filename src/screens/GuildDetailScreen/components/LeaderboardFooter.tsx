@@ -98,6 +98,7 @@ function GuildLinks({guild}: {guild: Guild}): ReactElement {
     <ListGroup>
       <ListRow
         icon="chart-donut"
+        tone="primary"
         title={t('guilds.coverage.title')}
         detail={t('guilds.coverage.detail')}
         onPress={() =>
@@ -106,6 +107,7 @@ function GuildLinks({guild}: {guild: Guild}): ReactElement {
       />
       <ListRow
         icon="account-group"
+        tone="primary"
         title={t('guilds.roster.title')}
         value={String(guild.roster.length)}
         onPress={() => navigation.navigate('GuildRoster', {guildId: guild.id})}

@@ -1,0 +1,97 @@
+import type {InitialState} from '@react-navigation/native';
+import {act, screen} from '@testing-library/react-native';
+
+import type {Category} from '../../src/shared/api';
+import {
+  type GuildMemberRecord,
+  type GuildRecord,
+  publishEvent,
+} from '../api/guilds';
+import {addSampleGuild, createStanding, quizClub} from '../samples/guilds';
+import {createTestEnvironment, type TestEnvironment} from './environment';
+import {flushRequests} from './feed';
+import {createGuildDetailState} from './guildNavigationStates';
+import {createRootState} from './navigationStates';
+import {advanceTime, renderApp} from './renderApp';
+
+/** Longer than the pause between live refetches, and than the first reconnect delay. */
+const LIVE_UPDATE_TIME_MS = 1_100;
+
+export interface GuildEnvironment extends TestEnvironment {
+  guild: GuildRecord;
+}
+
+export function createGuildEnvironment(sample = quizClub): GuildEnvironment {
+  const environment = createTestEnvironment();
+  return {...environment, guild: addSampleGuild(environment, sample)};
+}
+
+export async function flushLiveUpdates(): Promise<void> {
+  await flushRequests();
+  await advanceTime(LIVE_UPDATE_TIME_MS);
+  await flushRequests();
+}
+
+/** Renders the app, by default on the guild's Mathematics leaderboard. */
+export async function renderGuild(
+  environment = createGuildEnvironment(),
+  navigationState: InitialState = createGuildDetailState('mathematics'),
+): Promise<GuildEnvironment> {
+  await renderApp(environment, navigationState);
+  await flushLiveUpdates();
+  return environment;
+}
+
+/** Renders one of the guild's screens above the tabs. */
+export function renderGuildScreen(
+  name: 'GuildCreated' | 'RenameGuild' | 'GuildRoster' | 'GuildCoverage',
+  sample = quizClub,
+): Promise<GuildEnvironment> {
+  const environment = createGuildEnvironment(sample);
+  return renderGuild(
+    environment,
+    createRootState({name, params: {guildId: environment.guild.id}}),
+  );
+}
+
+/** Runs a change on the server, and waits until the app has followed it. */
+export async function changeServer(applyChange: () => void): Promise<void> {
+  await act(async () => applyChange());
+  await flushLiveUpdates();
+}
+
+export function getGuildMember(
+  {roster}: GuildRecord,
+  displayName: string,
+): GuildMemberRecord {
+  const guildMember = roster.find(
+    candidate => candidate.displayName === displayName,
+  );
+  if (!guildMember) {
+    throw new Error(`the roster has no displayName=${displayName}`);
+  }
+  return guildMember;
+}
+
+/** Changes a rating and publishes the event, as an attempt does. */
+export function setRating(
+  {api, guild}: GuildEnvironment,
+  displayName: string,
+  rating: number,
+  category: Category = 'mathematics',
+): void {
+  getGuildMember(guild, displayName).standings[category] =
+    createStanding(rating);
+  publishEvent(api.state, {
+    type: 'leaderboard_changed',
+    guildId: guild.id,
+    category,
+  });
+}
+
+/** The labels of the rendered entries: the podium from left to right, then the rows. */
+export function listEntryLabels(): string[] {
+  return screen
+    .queryAllByLabelText(/^\d+(st|nd|rd|th)\. /)
+    .map(entry => entry.props['aria-label']);
+}

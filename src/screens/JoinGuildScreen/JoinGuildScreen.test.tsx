@@ -1,0 +1,70 @@
+import {screen} from '@testing-library/react-native';
+
+import {createMathematicsGuild} from '../../../dev/samples/guilds';
+import {createRootState} from '../../../dev/testing';
+import {pressControl} from '../../../dev/testing/feed';
+import {createGuildEnvironment, renderGuild} from '../../../dev/testing/guilds';
+import {fillField} from '../../../dev/testing/interactions';
+
+async function enterCode(text: string) {
+  const environment = await renderGuild(
+    createGuildEnvironment(createMathematicsGuild({tomasz: 1300})),
+    createRootState({name: 'JoinGuild'}),
+  );
+  await fillField('Guild code', text);
+  return environment;
+}
+
+it.each(['k7q-m4x', 'witmark://join/K7QM4X'])(
+  'joins and opens the guild from "%s"',
+  async text => {
+    await enterCode(text);
+
+    await pressControl('Join guild');
+
+    expect(
+      screen.getByRole('heading', {name: 'Tuesday Quiz Club'}),
+    ).toBeOnTheScreen();
+  },
+);
+
+it('cannot send an incomplete code', async () => {
+  await enterCode('K7QM4');
+
+  expect(screen.getByRole('button', {name: 'Join guild'})).toBeDisabled();
+});
+
+it.each([
+  ['guild_code_not_found', 'No guild with that code'],
+  ['guild_full', 'That guild is full'],
+  ['guild_limit_reached', 'You’re in 20 guilds already'],
+  ['rate_limited', 'Too many wrong codes'],
+  ['service_unavailable', 'Something went wrong'],
+] as const)('explains the refusal %s', async (code, expectedTitle) => {
+  const {api} = await enterCode('K7QM4X');
+  api.refuseRoute('POST /guilds/join', code);
+
+  await pressControl('Join guild');
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('accepts another submission only after a wrong code is edited', async () => {
+  await enterCode('R4TW9B');
+
+  await pressControl('Join guild');
+  expect(screen.getByRole('button', {name: 'Join guild'})).toBeDisabled();
+
+  await fillField('Guild code', 'K7QM4X');
+  expect(screen.getByRole('button', {name: 'Join guild'})).toBeEnabled();
+});
+
+it('opens the guild on a retry after a lost response', async () => {
+  const {api} = await enterCode('K7QM4X');
+  api.loseNextResponse('POST /guilds/join');
+  await pressControl('Join guild');
+
+  await pressControl('Join guild');
+
+  expect(screen.getByText(/^2 members/)).toBeOnTheScreen();
+});
