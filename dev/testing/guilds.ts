@@ -1,13 +1,8 @@
 import type {InitialState} from '@react-navigation/native';
 import {act, screen} from '@testing-library/react-native';
 
-import type {Category} from '../../src/shared/api';
-import {
-  type GuildMemberRecord,
-  type GuildRecord,
-  publishEvent,
-} from '../api/guilds';
-import {addSampleGuild, createStanding, quizClub} from '../samples/guilds';
+import type {GuildRecord} from '../api/guilds';
+import {addSampleGuild, quizClub} from '../samples/guilds';
 import {createTestEnvironment, type TestEnvironment} from './environment';
 import {flushRequests} from './feed';
 import {createGuildDetailState} from './guildNavigationStates';
@@ -58,35 +53,6 @@ export function renderGuildScreen(
 export async function changeServer(applyChange: () => void): Promise<void> {
   await act(async () => applyChange());
   await flushLiveUpdates();
-}
-
-export function getGuildMember(
-  {roster}: GuildRecord,
-  displayName: string,
-): GuildMemberRecord {
-  const guildMember = roster.find(
-    candidate => candidate.displayName === displayName,
-  );
-  if (!guildMember) {
-    throw new Error(`the roster has no displayName=${displayName}`);
-  }
-  return guildMember;
-}
-
-/** Changes a rating and publishes the event, as an attempt does. */
-export function setRating(
-  {api, guild}: GuildEnvironment,
-  displayName: string,
-  rating: number,
-  category: Category = 'mathematics',
-): void {
-  getGuildMember(guild, displayName).standings[category] =
-    createStanding(rating);
-  publishEvent(api.state, {
-    type: 'leaderboard_changed',
-    guildId: guild.id,
-    category,
-  });
 }
 
 /** The labels of the rendered entries: the podium from left to right, then the rows. */

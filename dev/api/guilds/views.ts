@@ -75,7 +75,10 @@ function findBestRank(
   const ranks = categories.flatMap(category =>
     listEntries(record, category)
       .filter(entry => entry.userId === userId)
-      .map(({rank}) => ({category, rank})),
+      .map(({rank, rating}) => ({category, rank, rating})),
   );
-  return ranks.sort((first, second) => first.rank - second.rank)[0] ?? null;
+  const [best] = ranks.sort(
+    (first, second) => first.rank - second.rank || second.rating - first.rating,
+  );
+  return best ? {category: best.category, rank: best.rank} : null;
 }

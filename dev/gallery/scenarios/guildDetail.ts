@@ -1,3 +1,4 @@
+import {setRating} from '../../samples/guildChanges';
 import {createFullGuild, createMathematicsGuild} from '../../samples/guilds';
 import {createGuildDetailState} from '../../testing/guildNavigationStates';
 import {goOffline, type Scenario, type Step} from '../scenario';
@@ -70,6 +71,19 @@ export const scenarios: Scenario[] = [
       {
         name: 'offline-with-data',
         steps: [{action: 'waitForText', text: 'priya_n'}, goOffline],
+      },
+      {
+        name: 'reordered',
+        steps: [
+          {action: 'waitForText', text: 'priya_n'},
+          {
+            action: 'run',
+            run: environment => {
+              setRating(environment, 'tomasz', 1930);
+              setRating(environment, 'jules', 1480);
+            },
+          },
+        ],
       },
       {name: 'removed', guilds: []},
       ...listRequestStates('GET /guilds/{guildId}/leaderboard'),

@@ -1,15 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
+import {setRating} from '../../../dev/samples/guildChanges';
 import {
   createMathematicsGuild,
   longestGuild,
 } from '../../../dev/samples/guilds';
 import {pressControl} from '../../../dev/testing/feed';
-import {
-  changeServer,
-  renderGuildScreen,
-  setRating,
-} from '../../../dev/testing/guilds';
+import {changeServer, renderGuildScreen} from '../../../dev/testing/guilds';
 
 function renderCoverage(
   sample = createMathematicsGuild({tomasz: 1300, maya_k: 1400}),

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {setRating} from '../../../dev/samples/guildChanges';
 import {
   createFullGuild,
   createMathematicsGuild,
@@ -10,7 +11,6 @@ import {
   createGuildEnvironment,
   listEntryLabels,
   renderGuild,
-  setRating,
 } from '../../../dev/testing/guilds';
 
 const LEADERBOARD_ROUTE = 'GET /guilds/{guildId}/leaderboard';

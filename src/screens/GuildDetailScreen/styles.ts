@@ -24,7 +24,13 @@ export const useStyleSheet = defineStyles(
     footer: {gap: spacing.md, paddingHorizontal: gutter, paddingBottom: gutter},
     promptCard: {gap: spacing.md, padding: gutter},
     footnote: {paddingHorizontal: spacing.xs},
-    pinnedRow: {position: 'absolute', left: 0, right: 0, bottom: spacing.sm},
+    pinnedRow: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      paddingBottom: spacing.sm,
+    },
     pinnedRowFace: {
       borderRadius: radii.card,
       borderColor: colors.primary,

@@ -78,3 +78,14 @@ it('shows the stored list after an offline start', async () => {
 
   expect(screen.getByLabelText(QUIZ_CLUB)).toBeOnTheScreen();
 });
+
+it('does not reopen a closed guild when the tab is selected again', async () => {
+  await renderList();
+  await pressControl(QUIZ_CLUB);
+  await pressControl('Back');
+
+  await pressControl('Feed', 'tab');
+  await pressControl('Guilds', 'tab');
+
+  expect(screen.getByLabelText(QUIZ_CLUB)).toBeOnTheScreen();
+});

@@ -1,9 +1,15 @@
 import {screen} from '@testing-library/react-native';
 
+import {removeGuildMember} from '../../../dev/api/guilds';
 import {createMathematicsGuild} from '../../../dev/samples/guilds';
 import {createRootState} from '../../../dev/testing';
 import {pressControl} from '../../../dev/testing/feed';
-import {createGuildEnvironment, renderGuild} from '../../../dev/testing/guilds';
+import {createGuildDetailState} from '../../../dev/testing/guildNavigationStates';
+import {
+  changeServer,
+  createGuildEnvironment,
+  renderGuild,
+} from '../../../dev/testing/guilds';
 import {fillField} from '../../../dev/testing/interactions';
 
 async function enterCode(text: string) {
@@ -67,4 +73,22 @@ it('opens the guild on a retry after a lost response', async () => {
   await pressControl('Join guild');
 
   expect(screen.getByText(/^2 members/)).toBeOnTheScreen();
+});
+
+it('shows no earlier refusal to a user who rejoins', async () => {
+  const {api, account, guild} = await renderGuild(
+    createGuildEnvironment(),
+    createGuildDetailState('general_knowledge'),
+  );
+  await changeServer(() =>
+    removeGuildMember(api.state, guild, account.user.id),
+  );
+  await pressControl('Back to your guilds');
+  await pressControl('Join with a code');
+  await fillField('Guild code', guild.code);
+  api.stallRoute('GET /guilds/{guildId}/leaderboard');
+
+  await pressControl('Join guild');
+
+  expect(screen.getByRole('heading', {name: guild.name})).toBeOnTheScreen();
 });

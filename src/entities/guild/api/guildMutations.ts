@@ -13,7 +13,7 @@ import {
   useApi,
 } from '../../../shared/api';
 import {guildKeys} from './guildKeys';
-import {invalidateGuilds} from './guildQueries';
+import {invalidateGuilds, isGuildGone} from './guildQueries';
 
 export type GuildMutation<Variables> = UseMutationResult<
   Guild,
@@ -30,7 +30,13 @@ function useGuildMutation<Variables = void>(
   return useMutation({
     mutationFn: (variables: Variables) => changeGuild(api, variables),
     onSuccess: guild => {
-      queryClient.setQueryData(guildKeys.guild(guild.id), guild);
+      const queryKey = guildKeys.guild(guild.id);
+      queryClient.setQueryData(queryKey, guild);
+      // A user who rejoins must not see the refusals from while they were outside.
+      queryClient.resetQueries({
+        queryKey,
+        predicate: query => isGuildGone(query.state.error),
+      });
     },
     // Also after a failure: a request whose response was lost may have succeeded.
     onSettled: () => {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {closeLiveSockets, removeGuildMember} from '../../../../dev/api/guilds';
+import {setRating} from '../../../../dev/samples/guildChanges';
 import {createMathematicsGuild} from '../../../../dev/samples/guilds';
 import {setAppState} from '../../../../dev/testing';
 import {pressControl, setOnline} from '../../../../dev/testing/feed';
@@ -10,7 +11,6 @@ import {
   flushLiveUpdates,
   listEntryLabels,
   renderGuild,
-  setRating,
 } from '../../../../dev/testing/guilds';
 
 const LEADERBOARD_ROUTE = 'GET /guilds/{guildId}/leaderboard';

@@ -45,7 +45,7 @@ export function Crest({
   const rimId = useId();
   const {base, light, dark} = palette;
   const letters = getCrestLetters(name);
-  const fontSize = size * (letters.length > 1 ? 0.33 : 0.42);
+  const fontSize = size * (letters.length > 1 ? 0.3 : 0.42);
   return (
     <View
       aria-hidden

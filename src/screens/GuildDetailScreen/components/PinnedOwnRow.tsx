@@ -4,8 +4,8 @@ import {View} from 'react-native';
 
 import type {LeaderboardEntry} from '../../../shared/api';
 import {formatOrdinal} from '../../../shared/format';
-import {motion, spacing} from '../../../shared/theme';
-import {Entrance, Touchable} from '../../../shared/ui';
+import {createFade, motion, useTheme} from '../../../shared/theme';
+import {Entrance, LinearFill, Touchable} from '../../../shared/ui';
 import {useStyleSheet} from '../styles';
 import {LeaderboardRow} from './LeaderboardRow';
 
@@ -21,11 +21,13 @@ export function PinnedOwnRow({
 }: PinnedOwnRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
+  const {colors, spacing} = useTheme();
   return (
     <Entrance
       fromOffsetY={spacing.lg}
       delayMs={motion.durations.open}
       style={styles.pinnedRow}>
+      <LinearFill gradient={createFade(colors.background, [0, 1], [0, 0.5])} />
       <Touchable
         aria-label={t('guilds.leaderboard.showOwnRow', {
           rank: formatOrdinal(entry.rank),
