@@ -27,7 +27,10 @@ export const scenarios: Scenario[] = [
     createGuildDetailState('mathematics'),
     [
       {name: 'usual'},
-      {name: 'end', steps: [{action: 'scrollToEnd'}]},
+      {
+        name: 'end',
+        steps: [{action: 'waitForText', text: 'anya'}, {action: 'scrollToEnd'}],
+      },
       {name: 'picker', steps: [{action: 'press', name: 'All subjects'}]},
       {
         name: 'unrated',

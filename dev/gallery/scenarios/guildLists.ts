@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
     createRootState({name: 'GuildCoverage', params}),
     [
       {name: 'usual'},
-      {name: 'end', steps: [{action: 'scrollToEnd'}]},
+      {name: 'end', steps: [{action: 'scrollToText', text: 'is provisional'}]},
       {name: 'empty', guilds: [newGuild]},
       {name: 'longest', ...withLongestText},
       ...listRequestStates('GET /guilds/{guildId}/coverage'),

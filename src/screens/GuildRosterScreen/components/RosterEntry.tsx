@@ -49,7 +49,7 @@ export function RosterEntry({
           })}
           onPress={onRemove}
           style={styles.removeButton}>
-          <Icon name="account-remove-outline" size={22} color="danger" />
+          <Icon name="account-remove-outline" size={22} color="textSecondary" />
         </Touchable>
       )}
     </>
