@@ -34,6 +34,6 @@ export async function fetchDataExport(
   }
 
   const content = await readData(api.GET('/me/export/file', {parseAs: 'blob'}));
-  const name = `witmark-${toLocalDate(new Date(dataExport.requestedAt))}.json`;
+  const name = `witmark-${toLocalDate(dataExport.requestedAt)}.json`;
   return isCancelled() ? null : {name, mediaType: 'application/json', content};
 }

@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatTime, joinSentences} from '../../../shared/format';
+import {joinSentences, useFormatTime} from '../../../shared/format';
 import {useServices} from '../../../shared/services';
 import {defineStyles} from '../../../shared/theme';
 import {ListRow, Text, Touchable} from '../../../shared/ui';
@@ -21,6 +21,7 @@ export function ReminderTimeRow({
   const {t} = useTranslation();
   const {DateTimeDialog} = useServices();
   const styles = useStyleSheet();
+  const formatTime = useFormatTime();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const date = parseReminderTime(time);
 
