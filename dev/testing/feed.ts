@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {type PanGesture, State} from 'react-native-gesture-handler';
 import {
+  createGestureController,
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
@@ -70,19 +70,20 @@ export async function renderOfflineFeed(
 export async function dragFeed(
   distance: number,
   velocity: number,
+  durationMs = 0,
 ): Promise<void> {
   fireEvent(screen.getByTestId('feed-pager'), 'layout', {
     nativeEvent: {layout: {height: PAGE_HEIGHT}},
   });
+  const pan = createGestureController('feed-pan');
   const end = {absoluteY: distance, translationY: distance};
-  await act(async () =>
-    fireGestureHandler<PanGesture>(getByGestureTestId('feed-pan'), [
-      {state: State.BEGAN, absoluteY: 0},
-      {state: State.ACTIVE, absoluteY: Math.sign(distance), translationY: 0},
-      {state: State.ACTIVE, ...end},
-      {state: State.END, ...end, velocityY: velocity},
-    ]),
-  );
+  await act(async () => {
+    pan.begin({absoluteY: 0});
+    pan.activate({absoluteY: Math.sign(distance), translationY: 0});
+    pan.update(end);
+    jest.advanceTimersByTime(durationMs);
+    pan.end({...end, velocityY: velocity});
+  });
   await flushRequests();
 }
 

@@ -115,6 +115,16 @@ describe('a session that expires with answers queued', () => {
   });
 });
 
+it('warns before a sign-out with pending answers', async () => {
+  await renderOfflineFeed();
+  await playCards(2);
+  await pressControl('Open menu');
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText('2 answers aren’t rated yet')).toBeOnTheScreen();
+});
+
 describe('a stalled connection', () => {
   it('shows "Pending rating" after a second', async () => {
     const environment = createFeedEnvironment();

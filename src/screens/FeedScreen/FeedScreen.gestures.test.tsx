@@ -17,7 +17,7 @@ import {
   swipeUp,
 } from '../../../dev/testing/feed';
 
-describe('a drag', () => {
+describe('a half-second drag', () => {
   it.each([
     ['moves on at 20% of the card', -0.2 * PAGE_HEIGHT, 0, 2],
     ['springs back below 20% of the card', -0.19 * PAGE_HEIGHT, 0, 1],
@@ -28,10 +28,18 @@ describe('a drag', () => {
   ])('%s', async (_, distance, velocity, expectedNumber) => {
     await renderFeed(createFeedEnvironment());
 
-    await dragFeed(distance, velocity);
+    await dragFeed(distance, velocity, 500);
 
     expect(queryClosedCard(expectedNumber)).toBeOnTheScreen();
   });
+});
+
+it('moves on after a flick whose velocity was not measured', async () => {
+  await renderFeed(createFeedEnvironment());
+
+  await dragFeed(-60, 0, 48);
+
+  expect(queryClosedCard(2)).toBeOnTheScreen();
 });
 
 it('moves on when a card is flicked while it is still entering', async () => {

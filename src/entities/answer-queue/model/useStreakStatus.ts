@@ -1,7 +1,5 @@
-import dayjs from 'dayjs';
-
 import type {Streak} from '../../../shared/api';
-import {useCurrentMinute} from '../../../shared/time';
+import {toLocalDate, useCurrentMinute} from '../../../shared/time';
 import {useStreakQuery} from '../../streak';
 import {useQueueSelector} from './queueContext';
 import type {QueueState} from './queueStorage';
@@ -17,13 +15,13 @@ function selectLastAnsweredAt(state: QueueState): string | null {
 export function useStreakStatus(): StreakStatus {
   const {data: streak} = useStreakQuery();
   const lastAnsweredAt = useQueueSelector(selectLastAnsweredAt);
-  const now = dayjs(useCurrentMinute());
+  const today = toLocalDate(useCurrentMinute());
 
   const currentDays = streak?.currentDays ?? 0;
-  if (streak?.isTodayComplete && !now.isAfter(streak.today, 'day')) {
+  if (streak?.isTodayComplete && streak.today >= today) {
     return {currentDays, isTodayComplete: true};
   }
-  return now.isSame(lastAnsweredAt, 'day')
+  return lastAnsweredAt !== null && toLocalDate(lastAnsweredAt) === today
     ? {currentDays: currentDays + 1, isTodayComplete: true}
     : {currentDays, isTodayComplete: false};
 }

@@ -31,11 +31,7 @@ export function useRatedAttemptSync(isFocused: boolean): void {
       setCachedRating(queryClient, result.category, result.ratingAfter);
       countUserAttempt(queryClient);
       setAreOtherScreensStale(true);
-      if (
-        !streak?.completedDates.includes(
-          toLocalDate(new Date(entry.answeredAt)),
-        )
-      ) {
+      if (!streak?.completedDates.includes(toLocalDate(entry.answeredAt))) {
         invalidateStreak(queryClient);
       }
       if (!result.isReview) {

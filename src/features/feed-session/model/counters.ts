@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import type {QueueEntry, QueueEvent} from '../../../entities/answer-queue';
+import {fromWallClock, toWallClock} from '../../../shared/time';
 import type {Counters} from './types';
 
 function isReviewAttempt(entry: QueueEntry): boolean {
@@ -8,7 +7,9 @@ function isReviewAttempt(entry: QueueEntry): boolean {
 }
 
 function usesAllowance(entry: QueueEntry, {resetsAt}: Counters): boolean {
-  return entry.kind === 'open' && dayjs(entry.resetsAt).isSame(resetsAt);
+  return (
+    entry.kind === 'open' && Date.parse(entry.resetsAt) === Date.parse(resetsAt)
+  );
 }
 
 /** Returns the counters as they will be once the server has accepted `entries`. */
@@ -75,10 +76,11 @@ export function mergePageCounters(
 
 /** Grants the allowance of the local date of `nowMs`, without asking the server. */
 export function resetAllowance(counters: Counters, nowMs: number): Counters {
+  const nextMidnight = toWallClock(nowMs).add(1, 'day').startOf('day');
   return {
     ...counters,
     newRemainingCount:
       counters.newRemainingCount === null ? null : counters.dailyLimit,
-    resetsAt: dayjs(nowMs).add(1, 'day').startOf('day').toISOString(),
+    resetsAt: fromWallClock(nextMidnight).toISOString(),
   };
 }

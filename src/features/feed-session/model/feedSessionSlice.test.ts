@@ -1,4 +1,4 @@
-import {combineSlices, configureStore, type Dispatch} from '@reduxjs/toolkit';
+import {configureStore, type Dispatch} from '@reduxjs/toolkit';
 
 import {createNumberedQuestions} from '../../../../dev/api/play';
 import {sampleResult} from '../../../../dev/samples/questionCards';
@@ -72,7 +72,7 @@ function rateCard(card: FeedCard) {
 
 function createLoadedStore() {
   const store = configureStore({
-    reducer: combineSlices(feedSessionSlice),
+    reducer: {feedSession: feedSessionSlice.reducer},
     middleware: getDefaults =>
       getDefaults({immutableCheck: false, serializableCheck: false}),
   });

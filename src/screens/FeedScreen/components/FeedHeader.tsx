@@ -53,7 +53,7 @@ const useStyleSheet = defineStyles(({gutter, isCompact, sizes, spacing}) => ({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.header,
-    marginBottom: isCompact ? 0 : spacing.xs,
+    marginBottom: isCompact ? spacing.xxs : spacing.xs,
     paddingHorizontal: gutter,
   },
   dimmed: {opacity: 0.3},

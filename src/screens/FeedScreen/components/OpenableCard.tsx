@@ -16,7 +16,7 @@ interface OpenableCardProps {
   onTurnPage: (step: number) => void;
 }
 
-const MAX_TAP_INTERVAL_MS = 300;
+const MAX_TAP_INTERVAL_MS = 500;
 
 /** A closed card that opens on a double-tap or on a screen reader's activation. */
 export function OpenableCard({

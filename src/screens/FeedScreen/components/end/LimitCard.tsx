@@ -58,16 +58,16 @@ const useStyleSheet = defineStyles(
     content: {
       flexGrow: 1,
       justifyContent: 'space-around',
-      gap: gutter,
+      gap: spacing.sm,
       padding: gutter,
     },
-    summary: {alignItems: 'center', gap: isCompact ? spacing.sm : spacing.lg},
+    summary: {alignItems: 'center', gap: isCompact ? spacing.xs : spacing.lg},
     recapHeader: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'space-between',
       marginHorizontal: spacing.xxs,
-      marginBottom: 10,
+      marginBottom: isCompact ? 6 : 10,
     },
     button: {
       marginHorizontal: gutter,

@@ -89,12 +89,12 @@ const useStyleSheet = defineStyles(({colors, isCompact, radii, spacing}) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: spacing.sm,
+    rowGap: isCompact ? 6 : spacing.sm,
     marginHorizontal: -3,
   },
   cell: {width: '20%', paddingHorizontal: 3},
   tile: {
-    height: isCompact ? 72 : 92,
+    height: isCompact ? 58 : 92,
     overflow: 'hidden',
     borderRadius: radii.tile,
     backgroundColor: colors.stagePanel,
@@ -105,7 +105,7 @@ const useStyleSheet = defineStyles(({colors, isCompact, radii, spacing}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    height: 24,
+    height: isCompact ? 20 : 24,
     backgroundColor: colors.gold,
   },
   correct: {backgroundColor: colors.stageSuccess},

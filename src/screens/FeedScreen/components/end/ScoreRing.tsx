@@ -76,8 +76,8 @@ export function ScoreRing({
 
 const useStyleSheet = defineStyles(({isCompact, typography}) => ({
   ring: {
-    width: isCompact ? 88 : 128,
-    height: isCompact ? 88 : 128,
+    width: isCompact ? 80 : 128,
+    height: isCompact ? 80 : 128,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,6 +1,12 @@
 import {clamp} from 'react-native-reanimated';
 
-// Distances and velocities are positive downward, toward the previous page.
+// Distances (in points) and velocities are positive downward, toward the previous page.
+
+interface Release {
+  distance: number;
+  velocity: number;
+  durationMs: number;
+}
 
 export interface ScrollRange {
   hasTextAbove: boolean;
@@ -15,6 +21,8 @@ export const NO_SCROLL_RANGE: ScrollRange = {
 const COMMIT_PAGE_FRACTION = 0.2;
 /** In points per second. */
 const COMMIT_VELOCITY = 500;
+const BRIEF_TOUCH_MS = 300;
+const BRIEF_TOUCH_COMMIT_DISTANCE = 40;
 const OVERDRAG_FACTOR = 0.2;
 
 /** Paging starts only from a scroll boundary. */
@@ -24,14 +32,22 @@ export function isScrollDrag(distance: number, range: ScrollRange): boolean {
 }
 
 /** Returns 1 for the next page, -1 for the previous one, and 0 to stay. */
-export function getReleaseStep(pageFraction: number, velocity: number): number {
+export function getReleaseStep(
+  {distance, velocity, durationMs}: Release,
+  pageHeight: number,
+): number {
   'worklet';
-  const isFlick = Math.abs(velocity) >= COMMIT_VELOCITY;
-  // A flick against the drag cancels it.
-  const isCommitted = isFlick
-    ? velocity * pageFraction > 0
-    : Math.abs(pageFraction) >= COMMIT_PAGE_FRACTION;
-  return isCommitted ? -Math.sign(pageFraction) : 0;
+  const step = -Math.sign(distance);
+  if (Math.abs(velocity) >= COMMIT_VELOCITY) {
+    // A flick against the drag cancels it.
+    return velocity * distance > 0 ? step : 0;
+  }
+  // A flick during dropped frames has too few samples to report its velocity.
+  const commitDistance =
+    durationMs <= BRIEF_TOUCH_MS
+      ? BRIEF_TOUCH_COMMIT_DISTANCE
+      : COMMIT_PAGE_FRACTION * pageHeight;
+  return Math.abs(distance) >= commitDistance ? step : 0;
 }
 
 export function resistOverdrag(

@@ -59,10 +59,10 @@ export function usePager({
   const offset = useSharedValue(position);
   const pageHeight = useSharedValue(0);
   const scrollRange = useSharedValue(NO_SCROLL_RANGE);
-  const scrollRangeAtTouch = useSharedValue(NO_SCROLL_RANGE);
   /** The offset at which the drag began. Null while the drag scrolls a page's text. */
   const dragOrigin = useSharedValue<number | null>(null);
-  const touchY = useSharedValue(0);
+  /** Recorded when the finger lands. */
+  const touch = useSharedValue({y: 0, timeMs: 0, scrollRange: NO_SCROLL_RANGE});
 
   const first = position - previousPageCount;
   const last = position + nextPageCount;
@@ -100,12 +100,15 @@ export function usePager({
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     maxPointers: 1,
     onBegin: event => {
-      touchY.set(event.absoluteY);
-      scrollRangeAtTouch.set(scrollRange.get());
+      touch.set({
+        y: event.absoluteY,
+        timeMs: Date.now(),
+        scrollRange: scrollRange.get(),
+      });
     },
     onActivate: event => {
-      const distance = event.absoluteY - touchY.get();
-      const isScrolling = isScrollDrag(distance, scrollRangeAtTouch.get());
+      const distance = event.absoluteY - touch.get().y;
+      const isScrolling = isScrollDrag(distance, touch.get().scrollRange);
       dragOrigin.set(isScrolling ? null : offset.get());
     },
     onUpdate: event => {
@@ -118,11 +121,12 @@ export function usePager({
     },
     onDeactivate: event => {
       if (dragOrigin.get() !== null) {
-        const distance = event.absoluteY - touchY.get();
-        const step = getReleaseStep(
-          distance / pageHeight.get(),
-          event.velocityY,
-        );
+        const release = {
+          distance: event.absoluteY - touch.get().y,
+          velocity: event.velocityY,
+          durationMs: Date.now() - touch.get().timeMs,
+        };
+        const step = getReleaseStep(release, pageHeight.get());
         turnPage(event.canceled ? 0 : step);
       }
     },
