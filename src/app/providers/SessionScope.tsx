@@ -3,16 +3,18 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {selectSession, useRestoreSession} from '../../entities/session';
+import {useInvitationListener} from '../../features/guilds';
 import {useReminderCancellation} from '../../features/reminder';
 import {LaunchScreen} from '../../screens/LaunchScreen';
 import {ApiContext, createApiClient, createTransport} from '../../shared/api';
-import {useServices} from '../../shared/services';
+import {useServices, useSharedFileDeletion} from '../../shared/services';
 import {AccountScope} from './AccountScope';
 import {createQueryClient} from './queryClient';
 
 /** Remounts its children with a new API client and cache whenever the user changes. */
 export function SessionScope({children}: {children: ReactNode}): ReactElement {
   useRestoreSession();
+  useInvitationListener();
   const session = useSelector(selectSession);
 
   switch (session.status) {
@@ -31,6 +33,7 @@ export function SessionScope({children}: {children: ReactNode}): ReactElement {
 
 function SignedOutScope({children}: {children: ReactNode}): ReactElement {
   useReminderCancellation();
+  useSharedFileDeletion();
   const {config, fetch} = useServices();
   const [queryClient] = useState(createQueryClient);
   const [api] = useState(() =>
