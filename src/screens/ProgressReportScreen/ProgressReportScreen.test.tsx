@@ -15,6 +15,7 @@ import {
 } from '../../../dev/testing';
 import {flushRequests} from '../../../dev/testing/feed';
 import {fillField, pressButton} from '../../../dev/testing/interactions';
+import {changeDeviceTimezone} from '../../../dev/testing/timezone';
 import type {Category, ProgressReport} from '../../shared/api';
 
 const REPORT_ROUTE = 'GET /ratings/{category}/progress';
@@ -59,6 +60,15 @@ describe('the start date', () => {
     await pressButton(choice);
 
     expect(listRequestedDates()).toEqual([expectedDate]);
+  });
+
+  it('counts from the local date after travel', async () => {
+    changeDeviceTimezone('Pacific/Auckland');
+    await renderScreen();
+
+    await pressButton(/I start tomorrow/);
+
+    expect(listRequestedDates()).toEqual(['2027-03-22']);
   });
 
   it('can be changed in the date picker', async () => {

@@ -1,9 +1,8 @@
-import dayjs from 'dayjs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatShortDate} from '../../../shared/format';
-import {toLocalDate, useServerClock} from '../../../shared/time';
+import {toLocalDate, toWallClock, useServerClock} from '../../../shared/time';
 import {ListGroup, ListRow} from '../../../shared/ui';
 
 export interface StartDateActions {
@@ -23,7 +22,7 @@ export function StartDateChoices({
   onOpenDialog,
 }: StartDateActions): ReactElement {
   const {t} = useTranslation();
-  const today = dayjs(useServerClock().now());
+  const today = toWallClock(useServerClock().now());
   return (
     <ListGroup isPlain>
       {quickChoices.map(({name, dayOffset, icon}) => {

@@ -1,9 +1,13 @@
-import dayjs from 'dayjs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../../shared/services';
-import {toLocalDate, useServerClock} from '../../../shared/time';
+import {
+  fromWallClock,
+  toLocalDate,
+  toWallClock,
+  useServerClock,
+} from '../../../shared/time';
 
 interface StartDateDialogProps {
   startDate: string | null;
@@ -29,9 +33,9 @@ export function StartDateDialog({
     <DateTimeDialog
       mode="date"
       title={t('progress.startDate.question')}
-      initialValue={dayjs(startDate ?? now).toDate()}
+      initialValue={fromWallClock(toWallClock(startDate ?? now))}
       // Starting tomorrow puts today's attempts before the date.
-      maximumDate={dayjs(now).add(1, 'day').endOf('day').toDate()}
+      maximumDate={fromWallClock(toWallClock(now).add(1, 'day').endOf('day'))}
       onConfirm={handleConfirm}
       onDismiss={onClose}
     />
