@@ -17,9 +17,9 @@ import (
 
 const (
 	// maxPixelCount admits a phone's 24-megapixel photo, and bounds the memory of decoding.
-	maxPixelCount       = 25_000_000
-	thumbnailSidePixels = 384
-	thumbnailQuality    = 85
+	maxPixelCount    = 25_000_000
+	maxThumbnailSide = 384
+	thumbnailQuality = 85
 )
 
 var acceptedFormats = []string{"jpeg", "png", "webp"}
@@ -40,9 +40,10 @@ func encodeThumbnail(upload []byte) ([]byte, error) {
 	}
 	// imaging.Fill resizes a narrow image before cropping it, which can allocate gigabytes.
 	side := min(header.Width, header.Height)
-	square := imaging.Resize(imaging.CropCenter(upright, side, side), thumbnailSidePixels, thumbnailSidePixels, imaging.CatmullRom)
+	thumbnailSide := min(side, maxThumbnailSide)
+	square := imaging.Resize(imaging.CropCenter(upright, side, side), thumbnailSide, thumbnailSide, imaging.CatmullRom)
 	// JPEG has no transparency.
-	opaque := imaging.OverlayCenter(imaging.New(thumbnailSidePixels, thumbnailSidePixels, color.White), square, 1)
+	opaque := imaging.OverlayCenter(imaging.New(thumbnailSide, thumbnailSide, color.White), square, 1)
 
 	var thumbnail bytes.Buffer
 	if err := jpeg.Encode(&thumbnail, opaque, &jpeg.Options{Quality: thumbnailQuality}); err != nil {

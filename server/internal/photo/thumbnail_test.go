@@ -56,8 +56,8 @@ func getLuminance(pixels image.Image, x, y int) uint8 {
 func TestThumbnailAppliesTheEXIFOrientation(t *testing.T) {
 	thumbnail := decodeThumbnail(t, newCameraJPEG(t))
 
-	require.InDelta(t, 0, getLuminance(thumbnail, thumbnailSidePixels-1, 0), 5, "top right")
-	require.InDelta(t, 255, getLuminance(thumbnail, 0, thumbnailSidePixels-1), 5, "bottom left")
+	require.InDelta(t, 0, getLuminance(thumbnail, 31, 0), 5, "top right")
+	require.InDelta(t, 255, getLuminance(thumbnail, 0, 31), 5, "bottom left")
 }
 
 func TestThumbnailHasNoMetadata(t *testing.T) {
@@ -68,10 +68,10 @@ func TestThumbnailHasNoMetadata(t *testing.T) {
 	require.NotContains(t, string(content), metadataText)
 }
 
-func TestThumbnailIsSquareForAnyAspectRatio(t *testing.T) {
-	for _, size := range []image.Point{{1, 1}, {800, 600}, {1, 100_000}} {
+func TestThumbnailIsASquareOfAtMost384Pixels(t *testing.T) {
+	for size, expectedSide := range map[image.Point]int{{500, 400}: 384, {100, 200}: 100, {1, 100_000}: 1} {
 		thumbnail := decodeThumbnail(t, encodeImage(t, image.NewGray(image.Rectangle{Max: size}), imaging.PNG))
-		require.Equal(t, image.Pt(thumbnailSidePixels, thumbnailSidePixels), thumbnail.Bounds().Size())
+		require.Equal(t, image.Pt(expectedSide, expectedSide), thumbnail.Bounds().Size())
 	}
 }
 
@@ -85,7 +85,7 @@ func TestWebPIsAccepted(t *testing.T) {
 	onePixel, err := base64.StdEncoding.DecodeString("UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==")
 	require.NoError(t, err)
 
-	require.Equal(t, thumbnailSidePixels, decodeThumbnail(t, onePixel).Bounds().Dx())
+	require.Equal(t, 1, decodeThumbnail(t, onePixel).Bounds().Dx())
 }
 
 func TestUnsupportedAndCorruptImagesAreRefused(t *testing.T) {
