@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -17,6 +18,9 @@ import (
 	"witmark/server/internal/jobs"
 	"witmark/server/internal/testsupport"
 )
+
+// requestTimeout is the app's, so a response that the app would not wait for fails the test.
+const requestTimeout = 10 * time.Second
 
 // Server is a running server instance. Its embedded Client sends requests without a token.
 type Server struct {
@@ -101,7 +105,7 @@ func startServer(t testing.TB, server *Server) *Server {
 	require.NoError(t, err)
 	server.URL = "http://" + listeners.API.Addr().String()
 	server.MetricsURL = "http://" + listeners.Metrics.Addr().String() + "/metrics"
-	server.Client = &Client{t: t, server: server, httpClient: &http.Client{Transport: &http.Transport{}}}
+	server.Client = &Client{t: t, server: server, httpClient: &http.Client{Transport: &http.Transport{}, Timeout: requestTimeout}}
 
 	ctx, stop := context.WithCancel(context.Background())
 	server.StartShutdown = stop
