@@ -7,15 +7,18 @@ import {
   describeStreak,
   StreakPill,
   StreakSheet,
+  updateStreak,
   useStreakQuery,
 } from '../../../entities/streak';
 import {sizes} from '../../../shared/theme';
+import {toLocalDate, useCurrentMinute} from '../../../shared/time';
 import {Touchable} from '../../../shared/ui';
 
 export function StreakButton(): ReactElement | null {
   const {t} = useTranslation();
   const {data: streak} = useStreakQuery();
   const status = useStreakStatus();
+  const today = toLocalDate(useCurrentMinute());
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!streak) {
     return null;
@@ -29,7 +32,7 @@ export function StreakButton(): ReactElement | null {
         <StreakPill streak={status} />
       </Touchable>
       <StreakSheet
-        streak={{...streak, ...status}}
+        streak={updateStreak(streak, status, today)}
         isVisible={isSheetVisible}
         onDismiss={() => setIsSheetVisible(false)}
       />

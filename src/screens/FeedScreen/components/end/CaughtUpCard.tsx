@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatDuration, formatTime} from '../../../../shared/format';
+import {formatDuration, useFormatTime} from '../../../../shared/format';
 import {defineStyles, useIsCompact} from '../../../../shared/theme';
 import {useCurrentMinute} from '../../../../shared/time';
 import {Button, Text} from '../../../../shared/ui';
@@ -14,6 +14,7 @@ export function CaughtUpCard({resetsAt}: {resetsAt: string}): ReactElement {
   const styles = useStyleSheet();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const formatTime = useFormatTime();
   const remainingMs = Date.parse(resetsAt) - useCurrentMinute();
   return (
     <SceneCard
