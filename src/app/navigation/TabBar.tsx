@@ -2,7 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {Route} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import type {TabRoutes} from '../../shared/navigation';
 import {defineStyles, maxFontScales} from '../../shared/theme';
@@ -41,6 +41,8 @@ export function TabBar({
         <Tab
           key={route.key}
           name={route.name as TabName}
+          position={index + 1}
+          tabCount={state.routes.length}
           isSelected={index === state.index}
           onPress={() => selectTab(route, index === state.index)}
         />
@@ -51,11 +53,13 @@ export function TabBar({
 
 interface TabProps {
   name: TabName;
+  position: number;
+  tabCount: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function Tab({name, isSelected, onPress}: TabProps): ReactElement {
+function Tab({name, position, tabCount, isSelected, onPress}: TabProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
   const label = t(`navigation.${name}`);
@@ -64,6 +68,8 @@ function Tab({name, isSelected, onPress}: TabProps): ReactElement {
     <Touchable
       role="tab"
       aria-label={label}
+      // iOS has no trait for the tab role, so VoiceOver needs it as text.
+      aria-valuetext={Platform.select({ios: t('navigation.tabPosition', {position, tabCount})})}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}>

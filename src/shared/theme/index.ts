@@ -27,4 +27,4 @@ export {
   type FontName,
   type TextVariant,
 } from './typography';
-export {useIsCompact, useTheme} from './useTheme';
+export {useHasLargeText, useIsCompact, useTheme} from './useTheme';

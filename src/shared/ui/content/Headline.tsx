@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsCompact} from '../../theme';
+import {useHasLargeText, useIsCompact} from '../../theme';
 import {Text} from './Text';
 
 interface HeadlineProps {
@@ -11,11 +11,13 @@ interface HeadlineProps {
 /** The centered title and message of a form, a confirmation or an empty state. */
 export function Headline({title, message}: HeadlineProps): ReactElement {
   const isCompact = useIsCompact();
+  // With large text, a heading outgrows a title, whose scale has a lower limit.
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.headline}>
       <Text
         role="heading"
-        variant={isCompact ? 'heading' : 'title'}
+        variant={isCompact && !hasLargeText ? 'heading' : 'title'}
         font="displayExtraBold"
         align="center">
         {title}

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {radii, tones, useTheme, type Tone} from '../../theme';
+import {maxFontScales, radii, tones, useTheme, type Tone} from '../../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -11,6 +11,7 @@ interface PillProps {
   icon?: IconName;
   /** Shown before the label, for a graphic that is not a plain icon. */
   leading?: ReactNode;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +23,7 @@ export function Pill({
   size = 'medium',
   icon,
   leading,
+  maxFontScale = maxFontScales.regular,
   style,
 }: PillProps): ReactElement {
   const {colors, shadows} = useTheme();
@@ -43,6 +45,7 @@ export function Pill({
         variant={size === 'small' ? 'caption' : 'label'}
         font="bold"
         color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}>
         {label}
       </Text>

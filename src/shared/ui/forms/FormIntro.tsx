@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {SpriteName} from '../../../../assets/sprites';
-import {defineStyles, useTheme} from '../../theme';
+import {defineStyles, useHasLargeText, useTheme} from '../../theme';
 import {Headline} from '../content/Headline';
 import {Sprite} from '../content/Sprite';
 import {Disc} from '../graphics/Disc';
@@ -27,7 +27,8 @@ export function FormIntro({
   const {gradients, isCompact} = useTheme();
   const styles = useStyleSheet();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isArtHidden = isCompact && isKeyboardVisible;
+  const hasLargeText = useHasLargeText();
+  const isArtHidden = hasLargeText || (isCompact && isKeyboardVisible);
   return (
     <View style={[styles.intro, !isArtHidden && styles.withArt]}>
       {!isArtHidden && (

@@ -30,12 +30,21 @@ export function FormScreen({
   const styles = useStyleSheet();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const contentHeight = useRef(Infinity);
 
   // A form ends with its field and the field's error.
   function scrollToField(): void {
     if (isKeyboardVisible) {
       scrollViewRef.current?.scrollToEnd();
     }
+  }
+
+  // The content grows when an error appears.
+  function handleContentSizeChange(_width: number, height: number): void {
+    if (isKeyboardVisible || height > contentHeight.current) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+    contentHeight.current = height;
   }
 
   return (
@@ -50,7 +59,7 @@ export function FormScreen({
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           onLayout={scrollToField}
-          onContentSizeChange={scrollToField}
+          onContentSizeChange={handleContentSizeChange}
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>

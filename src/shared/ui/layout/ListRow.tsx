@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {sizes, spacing, type Tone} from '../../theme';
+import {sizes, spacing, useHasLargeText, type Tone} from '../../theme';
 import {Icon, type IconName} from '../content/Icon';
 import {IconTile} from '../content/IconTile';
 import {Text} from '../content/Text';
@@ -14,7 +14,7 @@ interface ListRowProps {
   tone?: Tone;
   /** Shown first, for a graphic that is not an icon tile. */
   leading?: ReactNode;
-  /** The current value, shown before the chevron. */
+  /** The current value, shown before the chevron, or below the title with large text. */
   value?: string;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -35,24 +35,32 @@ export function ListRow({
   hasChevron = onPress !== undefined,
   isDisabled = false,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const enabledTitleColor = tone === 'danger' ? 'danger' : 'text';
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />}
+      {icon && !hasLargeText && (
+        <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />
+      )}
       <View style={styles.texts}>
         <Text
           font="semiBold"
           color={isDisabled ? 'textSecondary' : enabledTitleColor}>
           {title}
         </Text>
+        {value && hasLargeText ? (
+          <Text color="textSecondary" numberOfLines={1}>
+            {value}
+          </Text>
+        ) : null}
         {detail ? (
           <Text variant="caption" font="medium" color="textSecondary">
             {detail}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

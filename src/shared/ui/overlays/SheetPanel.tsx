@@ -4,7 +4,7 @@ import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector, ScrollView} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {defineStyles, spacing} from '../../theme';
+import {defineStyles, spacing, useHasLargeText} from '../../theme';
 import {Text} from '../content/Text';
 import {useIsKeyboardVisible} from '../forms/useIsKeyboardVisible';
 import {useSheetMotion} from './useSheetMotion';
@@ -33,6 +33,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const {dragGesture, scrimStyle, sheetStyle, handleSheetLayout} =
@@ -64,7 +65,10 @@ export function SheetPanel({
           ]}>
           <View style={styles.handle} />
           {title ? (
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant={hasLargeText ? 'title' : 'heading'}
+              style={styles.title}>
               {title}
             </Text>
           ) : null}

@@ -8,6 +8,7 @@ import {
   categoryPalettes,
   createFade,
   defineStyles,
+  maxFontScales,
   useIsCompact,
 } from '../../../../shared/theme';
 import {Icon, LinearFill, Text} from '../../../../shared/ui';
@@ -42,6 +43,8 @@ export function CardDetails({
   const styles = useStyleSheet();
   const isCompact = useIsCompact();
   const {light, dark} = categoryPalettes[card.category];
+  // A closed card cannot scroll, so a small one limits its text size.
+  const maxFontScale = maxFontScales[isCompact ? 'large' : 'regular'];
   const hintColor = card.tier === 'legendary' ? 'gold' : 'onStage';
   return (
     <View style={styles.details}>
@@ -55,6 +58,7 @@ export function CardDetails({
             variant={isCompact ? 'label' : 'overline'}
             tint={light}
             align="center"
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.rowText}>
             {t(`categories.${card.category}`)}
           </Text>
@@ -63,6 +67,8 @@ export function CardDetails({
           variant={isCompact ? 'title' : 'display'}
           color="onStage"
           align="center"
+          // At a larger size, a long word would break in the middle.
+          allowFontScaling={false}
           numberOfLines={2}
           adjustsFontSizeToFit
           minimumFontScale={0.75}
@@ -72,7 +78,11 @@ export function CardDetails({
         {!isCompact && <RatingPanel tier={card.tier} rating={rating} />}
         <View style={[styles.row, styles.hint]}>
           <Icon name="gesture-double-tap" size={22} color={hintColor} />
-          <Text variant="label" color={hintColor} style={styles.rowText}>
+          <Text
+            variant="label"
+            color={hintColor}
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.rowText}>
             {t(getHintKey(card))}
           </Text>
         </View>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {countCalendarDays, type DateInput} from '../../../../shared/format';
-import {fixedColors, spacing} from '../../../../shared/theme';
+import {fixedColors, maxFontScales, spacing} from '../../../../shared/theme';
 import {Pill} from '../../../../shared/ui';
 
 interface ReviewChipProps {
@@ -22,6 +22,7 @@ export function ReviewChip({lastReview, now}: ReviewChipProps): ReactElement {
           ? t('question.reviewLastSeen', {count: dayCount})
           : t('question.review')
       }
+      maxFontScale={maxFontScales.large}
       style={styles.chip}
     />
   );
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
   chip: {
     zIndex: 1,
     minHeight: 28,
-    maxWidth: '100%',
+    maxWidth: '90%',
     marginBottom: spacing.md,
     boxShadow: `0 0 0 1.5px ${fixedColors.reviewBorder}`,
   },

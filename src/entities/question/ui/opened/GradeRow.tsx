@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {Grade} from '../../../../shared/api';
 import {useServices} from '../../../../shared/services';
-import {defineStyles, maxFontScales} from '../../../../shared/theme';
+import {defineStyles, useHasLargeText} from '../../../../shared/theme';
 import type {RevealedAnswer} from '../../model/answerState';
 import {GradeButton} from './GradeButton';
 
@@ -18,7 +18,7 @@ export function GradeRow({answer, onChooseGrade}: GradeRowProps): ReactElement {
   const {t} = useTranslation();
   const {haptics} = useServices();
   const styles = useStyleSheet();
-  const hasTwoRows = useWindowDimensions().fontScale > maxFontScales.large;
+  const hasTwoRows = useHasLargeText();
 
   function chooseGrade(grade: Grade): void {
     haptics.play('selection');
