@@ -59,7 +59,13 @@ interface TabProps {
   onPress: () => void;
 }
 
-function Tab({name, position, tabCount, isSelected, onPress}: TabProps): ReactElement {
+function Tab({
+  name,
+  position,
+  tabCount,
+  isSelected,
+  onPress,
+}: TabProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
   const label = t(`navigation.${name}`);
@@ -69,7 +75,9 @@ function Tab({name, position, tabCount, isSelected, onPress}: TabProps): ReactEl
       role="tab"
       aria-label={label}
       // iOS has no trait for the tab role, so VoiceOver needs it as text.
-      aria-valuetext={Platform.select({ios: t('navigation.tabPosition', {position, tabCount})})}
+      aria-valuetext={Platform.select({
+        ios: t('navigation.tabPosition', {position, tabCount}),
+      })}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}>

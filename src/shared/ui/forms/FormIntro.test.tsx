@@ -7,10 +7,11 @@ it.each([
   {height: 568, isKeyboardVisible: true, hasArt: false},
   {height: 568, isKeyboardVisible: false, hasArt: true},
   {height: 844, isKeyboardVisible: true, hasArt: true},
+  {height: 844, isKeyboardVisible: false, fontScale: 2, hasArt: false},
 ])(
-  'hides its art only on a compact screen with the keyboard: %j',
-  ({height, isKeyboardVisible, hasArt}) => {
-    Dimensions.set({window: {width: 390, height, scale: 2, fontScale: 1}});
+  'hides its art when the form needs the space: %j',
+  ({height, isKeyboardVisible, fontScale = 1, hasArt}) => {
+    Dimensions.set({window: {width: 390, height, scale: 2, fontScale}});
     jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isKeyboardVisible);
 
     render(
