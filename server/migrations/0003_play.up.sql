@@ -41,7 +41,8 @@ CREATE TABLE attempts (
     id                         bigint GENERATED ALWAYS AS IDENTITY,
     user_id                    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     client_id                  uuid NOT NULL,
-    question_id                text COLLATE "C" NOT NULL REFERENCES questions,
+    -- No foreign key: every attempt has a review card, whose key keeps the question.
+    question_id                text COLLATE "C" NOT NULL,
     -- category, revision, correct_index and question_rating are the question's at the time of rating.
     category                   text COLLATE "C" NOT NULL,
     revision                   integer NOT NULL,

@@ -1,2 +1,2 @@
-DROP VIEW guild_ranks;
+DROP VIEW guild_ranks, guild_ratings;
 DROP TABLE rank_snapshots, guild_removals, guild_members, guilds;

@@ -40,14 +40,16 @@ CREATE TABLE rank_snapshots (
     FOREIGN KEY (user_id, guild_id) REFERENCES guild_members ON DELETE CASCADE
 );
 
--- The current rank of every rated guild member. Equal ratings share a rank (1, 1, 3). PostgreSQL
--- applies conditions on guild_id and category before it ranks, and any other condition afterwards.
-CREATE VIEW guild_ranks AS
-SELECT guild_id, category, user_id, join_number, rating, answered,
-    rank() OVER (PARTITION BY guild_id, category ORDER BY rating DESC) AS rank
+CREATE VIEW guild_ratings AS
+SELECT guild_id, category, user_id, join_number, rating, answered
 FROM guild_members,
     -- ORDER BY keeps this an index lookup per guild member; as a plain join it scans every rating.
     -- Unlike LIMIT or OFFSET, it still lets a condition on category reach the index.
     LATERAL (
         SELECT category, rating, answered FROM category_ratings WHERE user_id = guild_members.user_id ORDER BY category
     ) AS ratings;
+
+-- The current rank of every rated guild member. Equal ratings share a rank (1, 1, 3). PostgreSQL
+-- applies conditions on guild_id and category before it ranks, and any other condition afterwards.
+CREATE VIEW guild_ranks AS
+SELECT *, rank() OVER (PARTITION BY guild_id, category ORDER BY rating DESC) AS rank FROM guild_ratings;

@@ -113,6 +113,27 @@ func TestRepeatedClientIDReturnsTheOriginalResult(t *testing.T) {
 	assert.Equal(t, 2, getHistoryRating(user).Answered)
 }
 
+func TestRepeatedClientIDIsNotRatedAsTheReviewThatIsNowDue(t *testing.T) {
+	server, user, questionID := setUpIssuedCard(t)
+	request := apitest.NewAttempt(questionID, wrongIndex)
+	expected := apitest.Decode[api.AttemptResult](user.Post("/attempts", request))
+	server.Clock.Advance(day)
+
+	actual := apitest.Decode[api.AttemptResult](user.Post("/attempts", request))
+
+	assert.Equal(t, expected, actual)
+	assert.Equal(t, 1, getHistoryRating(user).Answered)
+}
+
+func TestAnsweredQuestionCannotBeDeleted(t *testing.T) {
+	server, user, questionID := setUpIssuedCard(t)
+	user.AnswerCard(questionID, correctIndex)
+
+	_, err := server.Pool.Exec(t.Context(), `DELETE FROM questions`)
+
+	assert.ErrorContains(t, err, "violates foreign key constraint")
+}
+
 func TestClientIDOfAnotherQuestionIsRefused(t *testing.T) {
 	server, user, questionID := setUpIssuedCard(t)
 	request := apitest.NewAttempt(questionID, correctIndex)

@@ -56,11 +56,13 @@ func (s *Service) CreateAttempt(ctx context.Context, userID uuid.UUID, request a
 		func(reads *pgx.Batch) { submission.queueReads(reads, s.Clock.Now()) },
 		// The clock is read again under the user's lock, so that rating times follow commit order.
 		func(writes *pgx.Batch) error { return submission.queueWrites(writes, s.Clock.Now()) })
+	if err == nil {
+		s.OnRatingChange(userID, submission.outcome.category)
+		return submission.outcome.toResult(), nil
+	}
+	original, err := s.findOriginalOutcome(ctx, userID, request, err)
 	if err != nil {
 		return api.AttemptResult{}, fmt.Errorf("create attempt for question_id=%q: %w", request.QuestionID, err)
 	}
-	if !submission.isRepeat {
-		s.OnRatingChange(userID, submission.outcome.category)
-	}
-	return submission.outcome.toResult(), nil
+	return original.toResult(), nil
 }

@@ -9,7 +9,6 @@ import (
 	"witmark/server/api"
 	"witmark/server/internal/apperror"
 	"witmark/server/internal/calendar"
-	"witmark/server/internal/postgres"
 	"witmark/server/internal/rating"
 	"witmark/server/internal/review"
 	"witmark/server/internal/streak"
@@ -21,9 +20,7 @@ type submission struct {
 	request    api.AttemptRequest
 	claim      timeClaim
 	streakDays []streak.Day
-	// isRepeat means that outcome was read from the attempt that has the request's client id.
-	isRepeat bool
-	outcome  outcome
+	outcome    outcome
 }
 
 func newSubmission(userID uuid.UUID, request api.AttemptRequest) *submission {
@@ -38,21 +35,9 @@ func (s *submission) queueReads(batch *pgx.Batch, now time.Time) {
 	since := s.claim.limitTo(now)
 	s.cardState.queueReads(batch, since)
 	streak.QueueRead(batch, s.userID, since, &s.streakDays)
-
-	stored := &s.outcome
-	batch.Queue(`
-		SELECT true, question_id, category, correct, correct_index, is_review, delta, rating_after, interval_days,
-			(SELECT explanation FROM questions WHERE questions.id = question_id)
-		FROM attempts WHERE user_id = $1 AND client_id = $2`,
-		s.userID, s.request.ClientID,
-	).QueryRow(postgres.ScanIfPresent(&s.isRepeat, &stored.questionID, &stored.category, &stored.isCorrect, &stored.correctIndex,
-		&stored.isReview, &stored.delta, &stored.ratingAfter, &stored.intervals, &stored.explanation))
 }
 
 func (s *submission) queueWrites(batch *pgx.Batch, now time.Time) error {
-	if s.isRepeat {
-		return s.checkRepeat()
-	}
 	answer, err := s.resolveAction(s.claim, now)
 	if err != nil {
 		return err
@@ -82,15 +67,6 @@ func (s *submission) queueWrites(batch *pgx.Batch, now time.Time) error {
 		RatedAt:         now,
 		CardBefore:      s.reviewCard,
 	}, review.GetDefaultGrade(s.outcome.isCorrect))
-	return nil
-}
-
-// checkRepeat refuses a client id of another question, whose result would acknowledge an answer
-// that was never rated.
-func (s *submission) checkRepeat() error {
-	if s.outcome.questionID != s.questionID {
-		return apperror.NewInvalidField("clientId", "%s belongs to an attempt on questionId=%q", s.request.ClientID, s.outcome.questionID)
-	}
 	return nil
 }
 
@@ -137,7 +113,7 @@ func (s *submission) queueInsertAttempt(batch *pgx.Batch, answer action, after r
 		) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18)`,
 		s.userID, s.request.ClientID, s.questionID, s.request.ChosenIndex,
 		s.question.category, s.question.revision, s.question.correctIndex, s.question.rating,
-		s.outcome.isCorrect, s.outcome.isReview, s.outcome.delta, s.outcome.intervals,
+		s.outcome.isCorrect, s.outcome.isReview, s.outcome.delta, s.outcome.intervals[:],
 		after.Answered, after.Rating, after.FirstAttemptRating,
 		answer.actedAt, calendar.ToLocalDate(answer.actedAt, answer.zone), answer.receivedAt)
 }

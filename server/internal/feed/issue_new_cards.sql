@@ -29,18 +29,21 @@ steps (categories, question_ids, picked_id) AS (
         FROM (VALUES (($5::float8[])[array_position($4, categories[1])], cardinality(question_ids) + 1)) AS card (user_rating, ordinal)
         OFFSET 0
     ) AS target
-    -- Of the nearest question on each side of the pivot: one in range, else the one nearest to it.
     LEFT JOIN LATERAL (
-        SELECT id::text FROM (
-            (SELECT id, rating FROM available
-                WHERE category = categories[1] AND rating >= pivot AND id <> ALL (question_ids) ORDER BY rating LIMIT 1)
-            UNION ALL
-            (SELECT id, rating FROM available
-                WHERE category = categories[1] AND rating < pivot AND id <> ALL (question_ids) ORDER BY rating DESC LIMIT 1)
-        ) AS neighbor
-        ORDER BY greatest(min_rating - rating, rating - max_rating, 0), abs(rating - pivot)
-        LIMIT 1
-    ) AS picked ON true
+        SELECT id::text, rating - max_rating AS excess FROM available
+        WHERE category = categories[1] AND rating >= pivot AND id <> ALL (question_ids)
+        ORDER BY rating LIMIT 1
+    ) AS above ON true
+    -- This probe runs only if the question above the pivot is not in range.
+    LEFT JOIN LATERAL (
+        SELECT id::text, min_rating - rating AS excess FROM available
+        WHERE category = categories[1] AND rating < pivot AND id <> ALL (question_ids) AND (above.excess <= 0) IS NOT TRUE
+        ORDER BY rating DESC LIMIT 1
+    ) AS below ON true
+    -- excess is a question's distance from the range, and not positive within it.
+    CROSS JOIN LATERAL (
+        SELECT CASE WHEN below.excess < above.excess THEN below.id ELSE coalesce(above.id, below.id) END AS id
+    ) AS picked
     WHERE cardinality(categories) > 0 AND cardinality(question_ids) < cardinality($6)
 ),
 issued AS (

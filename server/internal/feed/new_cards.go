@@ -25,7 +25,7 @@ var issueNewCardsSQL = issueStepsSQL + `
 	ORDER BY cardinality(question_ids)`
 
 // targets holds one element per new card, each relative to the user's first-attempt rating. A card
-// is the question nearest to its pivot, within its range if the range has any.
+// is the first question in range above its pivot, else below it, else the nearest to its range.
 type targets struct {
 	pivots     []float64
 	minOffsets []float64

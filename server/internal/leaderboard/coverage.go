@@ -36,11 +36,15 @@ func (s *Service) GetCoverage(ctx context.Context, userID, guildID uuid.UUID) (a
 }
 
 func queueLeaderRead(batch *pgx.Batch, guildID uuid.UUID, leaders map[api.Category]*api.CategoryLeader) {
+	// Unlike guild_ranks, this does not sort the guild's ratings, of which there are up to 4,400.
 	batch.Queue(`
-		SELECT DISTINCT ON (category) category, user_id, coalesce(display_name, ''), photo_id, rating, answered
-		FROM guild_ranks, LATERAL (SELECT display_name, photo_id FROM users WHERE id = user_id LIMIT 1) AS profile
-		WHERE guild_id = $1 AND rank = 1
-		ORDER BY category, join_number`,
+		WITH rated AS MATERIALIZED (SELECT category, user_id, join_number, rating, answered FROM guild_ratings WHERE guild_id = $1)
+		SELECT category, user_id, coalesce(display_name, ''), photo_id, rating, answered
+		FROM (
+			SELECT DISTINCT ON (category) * FROM rated
+			WHERE (category, rating) IN (SELECT category, max(rating) FROM rated GROUP BY category)
+			ORDER BY category, join_number
+		) AS leader, LATERAL (SELECT display_name, photo_id FROM users WHERE id = user_id LIMIT 1) AS profile`,
 		guildID,
 	).Query(func(rows pgx.Rows) error {
 		for rows.Next() {

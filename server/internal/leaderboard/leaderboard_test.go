@@ -12,6 +12,7 @@ import (
 
 	"witmark/server/api"
 	"witmark/server/dev/apitest"
+	"witmark/server/internal/category"
 	"witmark/server/internal/testsupport"
 )
 
@@ -80,6 +81,24 @@ func TestARankIsOneMoreThanTheNumberOfHigherRatings(t *testing.T) {
 			require.Equal(t, ratings[index], entry.Rating)
 			require.Equal(t, slices.Index(ratings, entry.Rating)+1, entry.Rank)
 		}
+	})
+}
+
+func TestBestRankAndCoverageAgreeWithTheLeaderboard(t *testing.T) {
+	t.Parallel()
+	guild, users := createRatedGuild(apitest.NewServer(t), 1200, 1200, 1200, 1200)
+	rapid.Check(t, func(t *rapid.T) {
+		for _, user := range users {
+			user.SetRating(history, rapid.IntRange(1199, 1201).Draw(t, "rating"))
+		}
+
+		entries := users[0].GetLeaderboard(guild, history)
+		bestRank := users[0].ListGuilds()[0].BestRank.MustGet()
+		coverage := apitest.Decode[api.GuildCoverage](users[0].Get(guild.Path + "/coverage")).Categories
+
+		ownIndex := slices.IndexFunc(entries, func(entry api.LeaderboardEntry) bool { return entry.UserID == users[0].ID })
+		require.Equal(t, entries[ownIndex].Rank, bestRank.Rank)
+		require.Equal(t, entries[0].UserID, coverage[slices.Index(category.All, history)].Leader.MustGet().UserID)
 	})
 }
 

@@ -38,7 +38,7 @@ func (s *Service) ReplaceGrade(ctx context.Context, userID uuid.UUID, questionID
 			if request.AttemptClientID != nil && *request.AttemptClientID != latest.AttemptClientID {
 				return apperror.New(api.ErrorCodeStaleGrade, "attemptClientId=%s is not the latest attempt", request.AttemptClientID)
 			}
-			card = QueueGrade(writes, latest, request.Grade)
+			card = queueSaveCard(writes, updateCardSQL, latest, request.Grade)
 			return nil
 		})
 	if err != nil {

@@ -32,31 +32,33 @@ func QueueReadCard(batch *pgx.Batch, userID uuid.UUID, questionID string, target
 		&target.Due, &target.Stability, &target.Difficulty, &target.Reps, &target.Lapses, &target.State, &target.LastReview))
 }
 
-// QueueGrade stores and returns the card that grade yields. The transaction must hold the lock of
-// player.QueueLock.
+const (
+	scheduleColumnsSQL = `due, stability, difficulty, reps, lapses, state, last_review, attempt_client_id,
+		previous_stability, previous_difficulty, previous_lapses, previous_state, previous_last_review`
+	scheduleValuesSQL = `$3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15`
+
+	// Two statements, because INSERT ... ON CONFLICT would fire the insert trigger for every review.
+	insertCardSQL = `INSERT INTO review_cards (user_id, question_id, ` + scheduleColumnsSQL + `) VALUES ($1, $2, ` + scheduleValuesSQL + `)`
+	updateCardSQL = `UPDATE review_cards SET (` + scheduleColumnsSQL + `) = (` + scheduleValuesSQL + `) WHERE user_id = $1 AND question_id = $2`
+)
+
+// QueueGrade stores the card that the grade of a new attempt yields. The transaction must hold the
+// lock of player.QueueLock.
 //
 // The table's trigger locks the question row FOR SHARE. A transaction that also updates that row
 // must do so before this statement, because two transactions that upgrade the lock deadlock.
-func QueueGrade(batch *pgx.Batch, review Review, grade api.Grade) fsrs.Card {
+func QueueGrade(batch *pgx.Batch, review Review, grade api.Grade) {
+	if review.CardBefore.State == fsrs.StateNew {
+		queueSaveCard(batch, insertCardSQL, review, grade)
+	} else {
+		queueSaveCard(batch, updateCardSQL, review, grade)
+	}
+}
+
+func queueSaveCard(batch *pgx.Batch, sql string, review Review, grade api.Grade) fsrs.Card {
 	before := review.CardBefore
 	after := before.ApplyGrade(fsrsGrades[grade], review.RatedAt)
-	// Unlike INSERT ... ON CONFLICT, MERGE fires the insert trigger only for a new card.
-	batch.Queue(`
-		MERGE INTO review_cards AS card
-		USING (VALUES ($1::uuid, $2::text)) AS graded (user_id, question_id)
-		ON card.user_id = graded.user_id AND card.question_id = graded.question_id
-		WHEN MATCHED THEN
-			UPDATE SET (
-				due, stability, difficulty, reps, lapses, state, last_review, attempt_client_id,
-				previous_stability, previous_difficulty, previous_lapses, previous_state, previous_last_review
-			) = ($3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
-		WHEN NOT MATCHED THEN
-			INSERT (
-				user_id, question_id,
-				due, stability, difficulty, reps, lapses, state, last_review, attempt_client_id,
-				previous_stability, previous_difficulty, previous_lapses, previous_state, previous_last_review
-			) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
-		review.UserID, review.QuestionID,
+	batch.Queue(sql, review.UserID, review.QuestionID,
 		after.Due, after.Stability, after.Difficulty, after.Reps, after.Lapses, after.State, after.LastReview, review.AttemptClientID,
 		before.Stability, before.Difficulty, before.Lapses, before.State, zeronull.Timestamptz(before.LastReview))
 	return after
