@@ -1,3 +1,4 @@
+import {sampleLevel} from '../../samples/ratings';
 import {createProfileTabState} from '../../testing/navigationStates';
 import {
   type AppScenario,
@@ -37,6 +38,7 @@ export const scenarios: Scenario[] = [
   ...sampleScenarios.map(createProfileScenario),
   {
     name: 'menu/sign-out-pending',
+    user: sampleLevel,
     setUp: setUpRegularPlayer,
     steps: [
       waitForCard,

@@ -12,7 +12,11 @@ import {
 } from '../../entities/rating';
 import {joinDetails} from '../../shared/format';
 import type {ProfileStackRoutes} from '../../shared/navigation';
-import {categoryPalettes, createGradient} from '../../shared/theme';
+import {
+  categoryPalettes,
+  createGradient,
+  maxFontScales,
+} from '../../shared/theme';
 import {
   CollapsingHeaderScreen,
   IconButton,
@@ -57,7 +61,11 @@ export function CategoryDetailScreen({
       headerColor={dark}
       backdrop={<CategoryArt category={category} />}
       heading={
-        <Text role="heading" variant="heading" color="onStage">
+        <Text
+          role="heading"
+          variant="heading"
+          color="onStage"
+          maxFontSizeMultiplier={maxFontScales.large}>
           {title}
         </Text>
       }

@@ -10,7 +10,11 @@ import {
   TierEmblem,
 } from '../../../entities/rating';
 import type {Category, CategoryRating} from '../../../shared/api';
-import {categoryPalettes, defineStyles} from '../../../shared/theme';
+import {
+  categoryPalettes,
+  defineStyles,
+  maxFontScales,
+} from '../../../shared/theme';
 import {Text} from '../../../shared/ui';
 
 /** Keeps its height while `entry` loads. */
@@ -42,11 +46,17 @@ function Rated({entry}: {entry: RatedCategory}): ReactElement {
       </Text>
       <View style={styles.tier}>
         <TierEmblem tier={entry.tier} size={24} />
-        <Text variant="strong" color="onStage">
+        <Text
+          variant="strong"
+          maxFontSizeMultiplier={maxFontScales.large}
+          color="onStage">
           {t(`tiers.${entry.tier}`)}
         </Text>
       </View>
-      <Text variant="small" tint={categoryPalettes[entry.category].light}>
+      <Text
+        variant="small"
+        maxFontSizeMultiplier={maxFontScales.large}
+        tint={categoryPalettes[entry.category].light}>
         {describeNextTier(t, entry.rating)}
       </Text>
     </>
@@ -60,7 +70,10 @@ function Unrated({category}: {category: Category}): ReactElement {
       <Text variant="display" color="onStage">
         {t('common.unrated')}
       </Text>
-      <Text variant="small" tint={categoryPalettes[category].light}>
+      <Text
+        variant="small"
+        maxFontSizeMultiplier={maxFontScales.large}
+        tint={categoryPalettes[category].light}>
         {t('profile.unrated.hint')}
       </Text>
     </>

@@ -4,13 +4,16 @@ import {StyleSheet, View} from 'react-native';
 
 import {describeNextLevel, UserLevelRing} from '../../../entities/user';
 import type {User} from '../../../shared/api';
-import {spacing, useIsCompact} from '../../../shared/theme';
+import {maxFontScales, spacing, useIsCompact} from '../../../shared/theme';
 import {Text} from '../../../shared/ui';
 
 export function ProfileHeading({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
-  const detailVariant = isCompact ? 'caption' : 'small';
+  const detailProps = {
+    variant: isCompact ? 'caption' : 'small',
+    maxFontSizeMultiplier: maxFontScales.large,
+  } as const;
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
@@ -18,11 +21,12 @@ export function ProfileHeading({user}: {user: User}): ReactElement {
           role="heading"
           variant={isCompact ? 'heading' : 'title'}
           color="onStage"
-          numberOfLines={1}>
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.large}>
           {user.displayName}
         </Text>
-        <Text variant={detailVariant} color="onStageSecondary">
-          <Text variant={detailVariant} font="bold" color="onStage">
+        <Text {...detailProps} color="onStageSecondary">
+          <Text {...detailProps} font="bold" color="onStage">
             {t('common.level', {level: user.level})}
           </Text>
           {' · '}

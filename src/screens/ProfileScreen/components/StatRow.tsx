@@ -16,6 +16,7 @@ import type {CategoryRating} from '../../../shared/api';
 import type {ProfileStackRoutes} from '../../../shared/navigation';
 import {maxFontScales, useIsCompact} from '../../../shared/theme';
 import {Icon, Text, Touchable} from '../../../shared/ui';
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {useStyleSheet} from '../styles';
 
 /** Memoized, because Profile stays mounted while each answer changes one rating. */
@@ -26,6 +27,7 @@ export const StatRow = memo(function StatRowContent({
 }): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompact();
   const navigation = useNavigation<NavigationProp<ProfileStackRoutes>>();
   const {category} = entry;
@@ -34,9 +36,11 @@ export const StatRow = memo(function StatRowContent({
       aria-label={describeCategoryRating(t, entry)}
       onPress={() => navigation.navigate('CategoryDetail', {category})}
       style={styles.row}>
-      <CategoryTile category={category} isUnrated={!isRated(entry)} />
+      {!hasLargeText && (
+        <CategoryTile category={category} isUnrated={!isRated(entry)} />
+      )}
       <View style={styles.rowTexts}>
-        <Text variant="explanation" font="bold">
+        <Text variant={hasLargeText ? 'label' : 'explanation'} font="bold">
           {t(`categories.${category}`)}
         </Text>
         <View style={styles.rowDetail}>

@@ -16,12 +16,14 @@ import {
 import {useOpenFeed} from '../../../shared/navigation';
 import {toLocalDate, useCurrentMinute} from '../../../shared/time';
 import {Card, Icon, ListRow, Text, Touchable} from '../../../shared/ui';
+import {useHasLargeText} from '../hooks/useHasLargeText';
 import {useStyleSheet} from '../styles';
 import {StatListSkeleton} from './StatListSkeleton';
 
 export function StreakCard(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
+  const hasLargeText = useHasLargeText();
   const openFeed = useOpenFeed();
   const {data: fetchedStreak, isLoadingError, refetch} = useStreakQuery();
   const status = useStreakStatus();
@@ -65,7 +67,7 @@ export function StreakCard(): ReactElement {
             {describeToday(t, streak)}
           </Text>
         </View>
-        <MiniCalendar streak={streak} />
+        {!hasLargeText && <MiniCalendar streak={streak} />}
         <Icon
           name="chevron-right"
           size={18}

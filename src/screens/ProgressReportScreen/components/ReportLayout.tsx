@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {CategoryTile, invalidateRatings} from '../../../entities/rating';
 import type {Category} from '../../../shared/api';
-import {useTheme} from '../../../shared/theme';
+import {maxFontScales, useTheme} from '../../../shared/theme';
 import {
   CollapsingHeaderScreen,
   IconButton,
@@ -62,10 +62,17 @@ export function ReportLayout({
       heading={
         <View style={styles.row}>
           <View style={styles.rowTexts}>
-            <Text role="heading" variant="subheading" color="onStage">
+            <Text
+              role="heading"
+              variant="subheading"
+              color="onStage"
+              maxFontSizeMultiplier={maxFontScales.large}>
               {title}
             </Text>
-            <Text variant="caption" color="onStageSecondary">
+            <Text
+              variant="caption"
+              color="onStageSecondary"
+              maxFontSizeMultiplier={maxFontScales.large}>
               {subtitle}
             </Text>
           </View>

@@ -39,7 +39,7 @@ export function TopicRow({
       />
       <View style={styles.details}>
         <View style={styles.line}>
-          <Text variant="explanation" font="bold" style={styles.lineText}>
+          <Text variant="explanation" font="bold">
             {topic}
           </Text>
           <Text variant="subheading" isTabular>
@@ -50,11 +50,7 @@ export function TopicRow({
           <View style={[styles.fill, {width: `${100 * correctRatio}%`}]} />
         </View>
         <View style={styles.line}>
-          <Text
-            variant="caption"
-            font="medium"
-            color="textSecondary"
-            style={styles.lineText}>
+          <Text variant="caption" font="medium" color="textSecondary">
             {score}
           </Text>
           {isRecommended && (
@@ -81,8 +77,13 @@ const useStyleSheet = defineStyles(({colors, gutter, radii, spacing}) => ({
   },
   thumbnail: {width: 52, height: 52, borderRadius: radii.control},
   details: {flex: 1, gap: spacing.xs},
-  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  lineText: {flex: 1},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
   track: {height: 6, borderRadius: radii.pill, backgroundColor: colors.border},
   fill: {flex: 1, borderRadius: radii.pill, backgroundColor: colors.primary},
 }));

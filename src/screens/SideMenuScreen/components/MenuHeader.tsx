@@ -28,7 +28,8 @@ export function MenuHeader({user}: {user: User}): ReactElement {
             role="heading"
             variant={isCompact ? 'heading' : 'title'}
             color="onStage"
-            numberOfLines={1}>
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.large}>
             {user.displayName}
           </Text>
           {user.memberNumber !== null && (
@@ -68,6 +69,7 @@ const useStyleSheet = defineStyles(({formGutter, isCompact, spacing}) => ({
   },
   identity: {
     flexDirection: isCompact ? 'row' : 'column',
+    alignItems: isCompact ? 'center' : 'stretch',
     gap: spacing.lg,
     marginTop: isCompact ? spacing.md : spacing.xxl,
   },
