@@ -24,7 +24,7 @@ async function deleteAccount(page: Page) {
   await deleteButton.tap();
   await expect(page.getByText('Delete your account?')).toBeVisible();
   await deleteButton.tap();
-  await expect(page.getByText('Continue with e-mail')).toBeVisible();
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
 }
 
 async function listDeviceKeys(page: Page, player: Player) {

@@ -89,6 +89,14 @@ const appScenarios: AppScenario[] = [
     steps: [pressExport],
   },
   {name: 'settings/delete', steps: [pressDelete]},
+  {
+    name: 'settings/delete-done',
+    steps: [
+      pressDelete,
+      {action: 'waitForText', text: 'Delete your account?'},
+      pressDelete,
+    ],
+  },
   {name: 'settings/delete-member', user: member, steps: [pressDelete]},
   {
     name: 'settings/delete-offline',

@@ -9,6 +9,7 @@ import {
   sessionEnded,
 } from '../../entities/session';
 import {useCurrentUserQuery} from '../../entities/user';
+import {useDeletionRecovery} from '../../features/account-deletion';
 import {LaunchErrorScreen, LaunchScreen} from '../../screens/LaunchScreen';
 import {ApiContext} from '../../shared/api';
 import {useServices} from '../../shared/services';
@@ -56,6 +57,8 @@ export function AccountScope({
 
 /** Mounts its children once the user is known, from the stored cache or the server. */
 function UserLoader({children}: {children: ReactNode}): ReactElement {
+  // It runs here because a deleted user never loads.
+  useDeletionRecovery();
   const {data: user, error, refetch} = useCurrentUserQuery();
   if (user) {
     return (

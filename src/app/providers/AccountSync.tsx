@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import {useTimezoneSync} from '../../entities/user';
-import {useDeletionRecovery} from '../../features/account-deletion';
 import {ReceiptSyncProvider} from '../../features/membership';
 import {usePushTokenSync, useReminderSync} from '../../features/reminder';
 
@@ -10,6 +9,5 @@ export function AccountSync({children}: {children: ReactNode}): ReactElement {
   useTimezoneSync();
   useReminderSync();
   usePushTokenSync();
-  useDeletionRecovery();
   return <ReceiptSyncProvider>{children}</ReceiptSyncProvider>;
 }

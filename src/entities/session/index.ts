@@ -10,4 +10,9 @@ export {
   useRestoreSession,
   useStartSession,
 } from './model/sessionActions';
-export {selectSession, sessionEnded, sessionSlice} from './model/sessionSlice';
+export {
+  accountDeleted,
+  selectSession,
+  sessionEnded,
+  sessionSlice,
+} from './model/sessionSlice';

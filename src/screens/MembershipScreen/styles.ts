@@ -2,6 +2,10 @@ import {defineStyles} from '../../shared/theme';
 
 export const useOfferStyles = defineStyles(
   ({colors, formGutter, gutter, isCompact, radii, spacing}) => ({
+    // Behind the member card, and outside the scroll view, which would clip the rays.
+    rayOrigin: isCompact
+      ? {alignSelf: 'flex-end', top: 98, right: 84}
+      : {alignSelf: 'center', top: 130},
     content: {flexGrow: 1},
     hero: {
       flexGrow: 1,
@@ -40,7 +44,12 @@ export const useOfferStyles = defineStyles(
       borderTopColor: colors.surfaceMuted,
     },
     bottomBar: {backgroundColor: colors.surface},
-    terms: {gap: spacing.xxs},
+    // A compact screen shows the renewal terms first, so that they are in view.
+    footer: {
+      flexDirection: isCompact ? 'column-reverse' : 'column',
+      gap: isCompact ? spacing.md : spacing.xs,
+    },
+    terms: {gap: spacing.xxs, paddingHorizontal: isCompact ? 0 : spacing.lg},
     skeleton: {gap: spacing.sm},
     skeletonButton: {marginTop: spacing.sm},
     skeletonText: {alignSelf: 'center', marginTop: spacing.md},

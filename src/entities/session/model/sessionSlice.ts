@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type Session =
   | {status: 'restoring'}
-  | {status: 'signedOut'; hasExpired: boolean}
+  | {status: 'signedOut'; reason: 'expired' | 'deleted' | null}
   | {status: 'signedIn'; userId: string};
 
 /** Tokens stay out of this state: they are in the keychain and the token manager. */
@@ -19,13 +19,19 @@ export const sessionSlice = createSlice({
       action: PayloadAction<{hasExpired: boolean}>,
     ): Session => ({
       status: 'signedOut',
-      hasExpired: action.payload.hasExpired,
+      reason: action.payload.hasExpired ? 'expired' : null,
     }),
+    /** Follows `sessionEnded` once the account is known to be deleted. */
+    accountDeleted: (session): Session =>
+      session.status === 'signedOut'
+        ? {...session, reason: 'deleted'}
+        : session,
   },
   selectors: {
     selectSession: session => session,
   },
 });
 
-export const {sessionStarted, sessionEnded} = sessionSlice.actions;
+export const {sessionStarted, sessionEnded, accountDeleted} =
+  sessionSlice.actions;
 export const {selectSession} = sessionSlice.selectors;

@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 import {useStore} from 'react-redux';
 
 import {
+  accountDeleted,
   selectSession,
-  sessionEnded,
   useAccount,
 } from '../../../entities/session';
 import {useIsForeground, useIsOnline} from '../../../shared/lifecycle';
@@ -30,10 +30,14 @@ export function useDeletionRecovery(): void {
 
   useEffect(() => {
     async function eraseDeletedAccount(): Promise<void> {
-      const {status} = selectSession(store.getState());
-      if (status === 'signedOut' && (await eraseIfDeletionPending(account))) {
-        // The 401 was not an expiry, so the sign-in screen must not report one.
-        store.dispatch(sessionEnded({hasExpired: false}));
+      const session = selectSession(store.getState());
+      if (session.status !== 'signedOut') {
+        return;
+      }
+      const wasPending = await eraseIfDeletionPending(account);
+      // Only a 401 proves the deletion. After a sign-out its result stays unknown.
+      if (wasPending && session.reason === 'expired') {
+        store.dispatch(accountDeleted());
       }
     }
 

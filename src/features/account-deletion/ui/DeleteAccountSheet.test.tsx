@@ -75,6 +75,27 @@ it('leaves only other users’ keys on the device', async () => {
   ]);
 });
 
+it('confirms the deletion on the sign-in screen', async () => {
+  await openSheet();
+
+  await pressControl('Delete account');
+
+  expect(screen.getByText('Your account is deleted')).toBeOnTheScreen();
+});
+
+it('deletes an exported file', async () => {
+  const {shareSheet} = (await openSheet()).services;
+  await shareSheet.shareFile({
+    name: 'export.json',
+    mediaType: 'application/json',
+    content: new Blob(['{}']),
+  });
+
+  await pressControl('Delete account');
+
+  expect(shareSheet.sharedFiles).toEqual([]);
+});
+
 it('cancels the reminder', async () => {
   const {services} = await openSheet({reminderTime: '19:30'});
 
@@ -144,6 +165,15 @@ describe('when the response is lost', () => {
     expect(await listDeviceKeys(environment)).toEqual([]);
   });
 
+  it('reports a deletion instead of an expired session', async () => {
+    const {api} = await openSheet();
+    api.loseNextResponse('DELETE /me');
+
+    await pressControl('Delete account');
+
+    expect(screen.getByText('Your account is deleted')).toBeOnTheScreen();
+  });
+
   it('erases the device on reconnect', async () => {
     const environment = await deleteAndDisconnect();
 
@@ -152,10 +182,11 @@ describe('when the response is lost', () => {
     expect(await listDeviceKeys(environment)).toEqual([]);
   });
 
-  it('erases the device on the next start', async () => {
+  it('erases the device on the next start, even without a cached user', async () => {
     const environment = await deleteAndDisconnect();
     screen.unmount();
     await advanceTime(LATE_WRITE_TIME_MS);
+    await environment.storage.removeItem(getCacheKey(environment));
 
     environment.services.network.setOnline(true);
     await renderFeed(environment);

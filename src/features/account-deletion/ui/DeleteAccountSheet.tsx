@@ -1,8 +1,13 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
 
-import {useAccount, useEndSession} from '../../../entities/session';
+import {
+  accountDeleted,
+  useAccount,
+  useEndSession,
+} from '../../../entities/session';
 import {joinSentences} from '../../../shared/format';
 import {ConfirmSheet, describeFailure} from '../../../shared/ui';
 import {deleteAccount} from '../model/deletion';
@@ -21,10 +26,12 @@ export function DeleteAccountSheet({
   const {t} = useTranslation();
   const account = useAccount();
   const endSession = useEndSession();
+  const dispatch = useDispatch();
   const deletion = useMutation({
     mutationFn: async () => {
       await deleteAccount(account);
-      await endSession();
+      // This rejects if another request's 401 has ended the session first.
+      await endSession().finally(() => dispatch(accountDeleted()));
     },
   });
   const failure = deletion.error && describeFailure(t, deletion.error);

@@ -19,12 +19,14 @@ export function SignInOptions({
   const {appleSignIn} = useServices();
   const {mutate: signInWithApple, error, isPending} = useSignInWithApple();
   const session = useSelector(selectSession);
-  const hasSessionExpired =
-    session.status === 'signedOut' && session.hasExpired;
+  const signOutReason = session.status === 'signedOut' ? session.reason : null;
   return (
     <View style={styles.options}>
       {error && <Notice tone="danger" {...describeAppleFailure(t, error)} />}
-      {hasSessionExpired && !error && (
+      {signOutReason === 'deleted' && !error && (
+        <Notice tone="success" title={t('signIn.accountDeleted')} />
+      )}
+      {signOutReason === 'expired' && !error && (
         <Notice
           tone="primary"
           title={t('signIn.sessionExpired.title')}

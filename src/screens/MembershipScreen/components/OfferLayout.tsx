@@ -32,7 +32,9 @@ export function OfferLayout({
 
   return (
     <Screen background="stage" edges={['top']}>
-      <Rays centerY={insets.top + 124} radius={300} />
+      <View style={styles.rayOrigin}>
+        <Rays radius={isCompact ? 150 : 230} />
+      </View>
       <NavBar leading="close" onLeadingPress={navigation.goBack} isOnStage />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <OfferHero hasBenefits={hasBenefits} />

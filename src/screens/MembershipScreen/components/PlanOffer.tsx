@@ -44,7 +44,7 @@ export function PlanOffer({checkout, products}: PlanOfferProps): ReactElement {
   );
 
   const footer = (
-    <>
+    <View style={styles.footer}>
       <Button
         kind="ghost"
         label={t('membership.restore')}
@@ -64,7 +64,7 @@ export function PlanOffer({checkout, products}: PlanOfferProps): ReactElement {
         </Text>
         <LegalLinkRow />
       </View>
-    </>
+    </View>
   );
 
   return (

@@ -12,6 +12,7 @@ export const signIn = {
     title: 'Please sign in again',
     message: 'Your answers are saved on this phone.',
   },
+  accountDeleted: 'Your account is deleted',
   appleFailed: {
     title: 'Apple couldn’t sign you in',
     message: 'Try again, or continue with e-mail.',
