@@ -20,7 +20,7 @@ function grantPermission({services}: TestEnvironment): void {
 }
 
 async function preparePickedImage({services}: TestEnvironment): Promise<void> {
-  const response = await fetch('/assets/assets/sprites/seedling.webp');
+  const response = await fetch('/assets/assets/topics/ancient-world.webp');
   const content = await response.blob();
   services.imagePicker.nextImage = {content, mediaType: 'image/webp'};
 }

@@ -260,7 +260,7 @@ describe('a lapsed member', () => {
   it('keeps the member number', async () => {
     await openMembership(createTestEnvironment({user: lapsedMember}));
 
-    expect(screen.getByText('Ended March 15, 2020')).toBeOnTheScreen();
+    expect(screen.getByText('Ended Mar 15, 2020')).toBeOnTheScreen();
     expect(screen.getByText('#1,042 is still yours')).toBeOnTheScreen();
   });
 

@@ -18,7 +18,7 @@ export const useOfferStyles = defineStyles(
       flexGrow: 1,
       flexDirection: isCompact ? 'row-reverse' : 'column',
       alignItems: isCompact ? 'center' : 'stretch',
-      gap: spacing.md,
+      gap: isCompact ? spacing.sm : spacing.md,
     },
     heroCard: {
       flexGrow: isCompact ? 0 : 1,
@@ -44,11 +44,6 @@ export const useOfferStyles = defineStyles(
       borderTopColor: colors.surfaceMuted,
     },
     bottomBar: {backgroundColor: colors.surface},
-    // A compact screen shows the renewal terms first, so that they are in view.
-    footer: {
-      flexDirection: isCompact ? 'column-reverse' : 'column',
-      gap: isCompact ? spacing.md : spacing.xs,
-    },
     terms: {gap: spacing.xxs, paddingHorizontal: isCompact ? 0 : spacing.lg},
     skeleton: {gap: spacing.sm},
     skeletonButton: {marginTop: spacing.sm},

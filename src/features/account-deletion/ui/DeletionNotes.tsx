@@ -3,14 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useCurrentUser} from '../../../entities/user';
-import {defineStyles} from '../../../shared/theme';
 import {Notice, Text, TextLink, useOpenUrl} from '../../../shared/ui';
 import {getSubscriptionsUrl} from '../../membership';
 
 /** What outlasts the account. A lapsed subscription can still bill, so everyone gets the link. */
 export function DeletionNotes(): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyleSheet();
   const openUrl = useOpenUrl();
   const {isMember} = useCurrentUser();
   const noteProps = {
@@ -20,16 +18,13 @@ export function DeletionNotes(): ReactElement {
   } as const;
 
   return (
-    <View style={styles.notes}>
-      {isMember && (
+    <View>
+      {isMember ? (
         <Notice
           tone="warning"
           message={t('settings.deletion.billingWarning')}
-          style={styles.warning}
         />
-      )}
-      <Text {...noteProps}>{t('settings.deletion.guildNote')}</Text>
-      {!isMember && (
+      ) : (
         <Text {...noteProps}>{t('settings.deletion.billingNote')}</Text>
       )}
       <TextLink
@@ -38,12 +33,7 @@ export function DeletionNotes(): ReactElement {
         label={t('membership.manage')}
         onPress={() => openUrl(getSubscriptionsUrl())}
       />
+      <Text {...noteProps}>{t('settings.deletion.guildNote')}</Text>
     </View>
   );
 }
-
-const useStyleSheet = defineStyles(({gutter, spacing}) => ({
-  // The link's touch target is taller than its text.
-  notes: {marginBottom: -spacing.sm},
-  warning: {marginBottom: gutter},
-}));

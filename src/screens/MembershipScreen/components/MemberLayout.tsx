@@ -18,6 +18,9 @@ interface MemberLayoutProps {
   isCelebrating?: boolean;
 }
 
+/** A longer title holds a display name that the largest font would break mid-word. */
+const MAX_DISPLAY_TITLE_LENGTH = 24;
+
 /** A member's card and benefits. */
 export function MemberLayout({
   title,
@@ -30,6 +33,8 @@ export function MemberLayout({
   const insets = useSafeAreaInsets();
   const {isCompact, sizes} = useTheme();
   const user = useCurrentUser();
+  const titleVariant =
+    title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
 
   return (
     <Screen background="stage" edges={['bottom']}>
@@ -53,7 +58,7 @@ export function MemberLayout({
           <View style={styles.titles}>
             <Text
               role="heading"
-              variant={isCompact ? 'heading' : 'display'}
+              variant={isCompact ? 'heading' : titleVariant}
               font="displayExtraBold"
               color="onStage"
               align="center">

@@ -4,8 +4,9 @@ import {View} from 'react-native';
 
 import {useCurrentUser} from '../../../entities/user';
 import {getMembershipStatus, MemberCard} from '../../../features/membership';
-import {formatLongDate} from '../../../shared/format';
+import {formatRelativeDate} from '../../../shared/format';
 import {useIsCompact} from '../../../shared/theme';
+import {useServerClock} from '../../../shared/time';
 import {Text} from '../../../shared/ui';
 import {useOfferStyles} from '../styles';
 import {BenefitList} from './BenefitList';
@@ -14,6 +15,7 @@ export function OfferHero({hasBenefits}: {hasBenefits: boolean}): ReactElement {
   const {t} = useTranslation();
   const styles = useOfferStyles();
   const isCompact = useIsCompact();
+  const clock = useServerClock();
   const user = useCurrentUser();
   const lapsedAt =
     getMembershipStatus(user) === 'lapsed' ? user.membershipExpiresAt : null;
@@ -28,7 +30,7 @@ export function OfferHero({hasBenefits}: {hasBenefits: boolean}): ReactElement {
           <Text variant="overline" color="gold">
             {lapsedAt
               ? t('membership.offer.lapsedOverline', {
-                  date: formatLongDate(lapsedAt),
+                  date: formatRelativeDate(t, lapsedAt, clock.now()),
                 })
               : t('membership.offer.overline')}
           </Text>

@@ -13,6 +13,8 @@ interface OfferLayoutProps {
   hasBenefits?: boolean;
   /** The primary button. A compact screen pins it below the scrolling content. */
   action?: ReactNode;
+  /** Follows `action`. A compact screen shows it in the navigation bar. */
+  secondaryAction?: ReactNode;
   /** Shown last in the panel. */
   footer?: ReactNode;
   children: ReactNode;
@@ -22,6 +24,7 @@ interface OfferLayoutProps {
 export function OfferLayout({
   hasBenefits = true,
   action,
+  secondaryAction,
   footer,
   children,
 }: OfferLayoutProps): ReactElement {
@@ -35,13 +38,19 @@ export function OfferLayout({
       <View style={styles.rayOrigin}>
         <Rays radius={isCompact ? 150 : 230} />
       </View>
-      <NavBar leading="close" onLeadingPress={navigation.goBack} isOnStage />
+      <NavBar
+        leading="close"
+        onLeadingPress={navigation.goBack}
+        trailing={isCompact && secondaryAction}
+        isOnStage
+      />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <OfferHero hasBenefits={hasBenefits} />
         <View style={styles.panel}>
           {children}
           <View style={styles.actions}>
             {!isCompact && action}
+            {!isCompact && secondaryAction}
             {footer}
           </View>
         </View>

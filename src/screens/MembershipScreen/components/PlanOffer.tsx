@@ -10,6 +10,7 @@ import {
   PlanPicker,
   type ProductList,
 } from '../../../features/membership';
+import {useIsCompact} from '../../../shared/theme';
 import {Button, Text} from '../../../shared/ui';
 import {useOfferStyles} from '../styles';
 import {OfferLayout} from './OfferLayout';
@@ -22,6 +23,7 @@ interface PlanOfferProps {
 export function PlanOffer({checkout, products}: PlanOfferProps): ReactElement {
   const {t} = useTranslation();
   const styles = useOfferStyles();
+  const isCompact = useIsCompact();
   const [selectedId, setSelectedId] = useState(products[0].id);
   const product = products.find(({id}) => id === selectedId) ?? products[0];
   const {startAction, canStartAction, pendingActionType, problem} = checkout;
@@ -43,32 +45,38 @@ export function PlanOffer({checkout, products}: PlanOfferProps): ReactElement {
     />
   );
 
-  const footer = (
-    <View style={styles.footer}>
-      <Button
-        kind="ghost"
-        label={t('membership.restore')}
-        isLoading={isRestoring}
-        isDisabled={!canStartAction && !isRestoring}
-        onPress={() => startAction({type: 'restore'})}
-      />
-      <View style={styles.terms}>
-        <Text
-          variant="caption"
-          font="medium"
-          color="textSecondary"
-          align="center">
-          {t('membership.plans.renewal', {
-            billedPrice: formatBilledPrice(t, product),
-          })}
-        </Text>
-        <LegalLinkRow />
-      </View>
+  const restoreButton = (
+    <Button
+      kind={isCompact ? 'ghostOnStage' : 'ghost'}
+      label={isCompact ? t('membership.restoreShort') : t('membership.restore')}
+      accessibilityLabel={t('membership.restore')}
+      isLoading={isRestoring}
+      isDisabled={!canStartAction && !isRestoring}
+      onPress={() => startAction({type: 'restore'})}
+    />
+  );
+
+  const terms = (
+    <View style={styles.terms}>
+      <Text
+        variant="caption"
+        font="medium"
+        color="textSecondary"
+        align="center">
+        {t('membership.plans.renewal', {
+          billedPrice: formatBilledPrice(t, product),
+        })}
+      </Text>
+      <LegalLinkRow />
     </View>
   );
 
   return (
-    <OfferLayout hasBenefits={!problem} action={buyButton} footer={footer}>
+    <OfferLayout
+      hasBenefits={!problem}
+      action={buyButton}
+      secondaryAction={restoreButton}
+      footer={terms}>
       {problem && <CheckoutNotice problem={problem} />}
       <PlanPicker
         products={products}

@@ -53,6 +53,7 @@ export const membership = {
   },
   purchasing: 'Completing your purchase…',
   restore: 'Restore purchases',
+  restoreShort: 'Restore',
   manage: 'Manage subscription',
   notices: {
     offline: {
@@ -70,12 +71,12 @@ export const membership = {
     },
     storeUnavailable: {
       title: 'The store isn’t available',
-      message: 'Check that you’re signed in to it, or try again later.',
+      message: 'Check your store account, or try again later.',
     },
     receiptInUse: {
       title: 'Linked to another account',
       message:
-        'This store account’s subscription belongs to another Witmark account. Sign in to that one to use or renew it.',
+        'Sign in to that Witmark account to use or renew this phone’s subscription.',
     },
     receiptInvalid: {
       title: 'We couldn’t verify that purchase',

@@ -6,7 +6,7 @@ export const reminder = {
   },
   groupTitle: 'Reminder',
   title: 'Daily reminder',
-  detail: 'Only on days you haven’t played',
+  detail: 'Skipped once you’ve played',
   deniedDetail: 'Needs notifications',
   time: 'Time',
   timeDialogTitle: 'Reminder time',

@@ -19,7 +19,7 @@ export const settings = {
   },
   photo: {
     title: 'Photo',
-    detail: 'Only you and your guilds see it',
+    detail: 'Visible to your guilds',
     add: 'Add',
     change: 'Change',
     saving: 'Saving…',
@@ -54,7 +54,7 @@ export const settings = {
     guildNote: 'Guilds you own pass to their earliest member.',
     billingNote: 'Cancel any subscription in your store account.',
     billingWarning:
-      'Your subscription keeps billing until you cancel it in your store account.',
+      'The store keeps billing you until you cancel your subscription.',
     cancel: 'Keep my account',
   },
 } as const;
