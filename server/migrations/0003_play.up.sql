@@ -15,14 +15,15 @@ CREATE SEQUENCE feed_chain_numbers;
 
 -- New cards that were issued to a user. The first attempt replaces the row with a review card.
 CREATE TABLE feed_cards (
-    user_id      uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    user_id               uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     -- No foreign key: it would lock a question row per issued card, and every reader joins questions.
-    question_id  text COLLATE "C" NOT NULL,
-    -- The newest cursor chain that issued the card.
-    chain_number bigint NOT NULL,
+    question_id           text COLLATE "C" NOT NULL,
+    -- The two newest cursor chains that issued the card.
+    chain_number          bigint NOT NULL,
+    previous_chain_number bigint NOT NULL DEFAULT 0,
     -- The time of the first issue.
-    issued_at    timestamptz NOT NULL,
-    opened_at    timestamptz,
+    issued_at             timestamptz NOT NULL,
+    opened_at             timestamptz,
     PRIMARY KEY (user_id, question_id)
 );
 

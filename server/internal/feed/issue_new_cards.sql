@@ -7,10 +7,11 @@ WITH RECURSIVE available AS NOT MATERIALIZED (
     SELECT id, category, rating FROM questions
     WHERE active
         AND NOT EXISTS (SELECT FROM review_cards WHERE user_id = $1 AND question_id = id OFFSET 0)
-        -- A newer chain overwrites chain_number, so its cards may also be this chain's.
+        -- A card that two newer chains have issued no longer records whether this chain did.
         AND NOT EXISTS (
             SELECT FROM feed_cards
-            WHERE user_id = $1 AND question_id = id AND (opened_at IS NOT NULL OR chain_number >= $2) OFFSET 0)
+            WHERE user_id = $1 AND question_id = id
+                AND (opened_at IS NOT NULL OR chain_number = $2 OR previous_chain_number >= $2) OFFSET 0)
 ),
 -- Each step takes one question from the first category and moves that category to the end, or
 -- drops a category that has no question left.
@@ -49,5 +50,6 @@ steps (categories, question_ids, picked_id) AS (
 issued AS (
     INSERT INTO feed_cards (user_id, question_id, chain_number, issued_at)
     SELECT $1, picked_id, $2, $3 FROM steps WHERE picked_id IS NOT NULL
-    ON CONFLICT (user_id, question_id) DO UPDATE SET chain_number = $2
+    ON CONFLICT (user_id, question_id) DO UPDATE
+    SET chain_number = greatest(feed_cards.chain_number, $2), previous_chain_number = least(feed_cards.chain_number, $2)
 )

@@ -112,14 +112,27 @@ func TestChainIssuesEachAvailableCardOnce(t *testing.T) {
 	}
 }
 
-func TestAnotherChainDoesNotMakeACardRepeat(t *testing.T) {
+func TestOtherChainsDoNotMakeACardRepeat(t *testing.T) {
 	server, user := setUpMember(t)
 	server.CreateQuestion()
 	cursor := user.GetFeed("count=1").NextCursor.MustGet()
 
-	user.IssueCards(1)
+	for range 3 {
+		user.IssueCards(1)
 
-	assert.Empty(t, user.GetFeed("cursor="+cursor).Cards)
+		assert.Empty(t, user.GetFeed("cursor="+cursor).Cards)
+	}
+}
+
+func TestChainOfASecondDeviceDoesNotExhaustTheFirst(t *testing.T) {
+	server, user := setUpMember(t)
+	server.CreateQuestion()
+	server.CreateQuestion()
+	cursor := user.GetFeed("count=1").NextCursor.MustGet()
+
+	user.IssueCards(2)
+
+	assert.Len(t, user.GetFeed("cursor="+cursor).Cards, 1)
 }
 
 func TestUnopenedCardCostsNothingAndIsOfferedAgain(t *testing.T) {
