@@ -47,7 +47,11 @@ func TestRouteAnswers503DuringAnOutageAndRecovers(t *testing.T) {
 		{"sign-in without Redis", "REDIS_URL", requestEmailCode},
 		{"sign-in without SMTP", "SMTP_PORT", requestEmailCode},
 		{"export without Redis", "REDIS_URL", func(user *apitest.User) *apitest.Response { return user.Post("/me/export", nil) }},
-		{"photo without S3", "S3_ENDPOINT_URL", (*apitest.User).UploadValidPhoto},
+		{"joining without Redis", "REDIS_URL", func(user *apitest.User) *apitest.Response { return user.JoinGuild(user.ListGuilds()[0].Code) }},
+		{"photo upload without Redis", "REDIS_URL", (*apitest.User).UploadValidPhoto},
+		{"photo upload without S3", "S3_ENDPOINT_URL", (*apitest.User).UploadValidPhoto},
+		{"photo download without S3", "S3_ENDPOINT_URL", func(user *apitest.User) *apitest.Response { return user.Get("/users/" + user.ID.String() + "/photo") }},
+		{"export download without S3", "S3_ENDPOINT_URL", func(user *apitest.User) *apitest.Response { return user.Get("/me/export/file") }},
 		{"account without PostgreSQL", "DATABASE_URL", func(user *apitest.User) *apitest.Response { return user.Get("/me") }},
 		{"readiness without PostgreSQL", "DATABASE_URL", func(user *apitest.User) *apitest.Response { return user.Get("/ready") }},
 	}
@@ -57,6 +61,9 @@ func TestRouteAnswers503DuringAnOutageAndRecovers(t *testing.T) {
 				t.Parallel()
 				server, proxy := newServerWithProxy(t, testCase.variableName)
 				user := server.CreateUser()
+				user.CreateGuild()
+				user.UploadValidPhoto().RequireStatus(http.StatusOK)
+				require.Equal(t, api.DataExportStatusReady, user.ExportData())
 
 				proxy.SetMode(mode)
 				testCase.sendRequest(user).RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
@@ -154,7 +161,7 @@ func TestPlayersAnswerAndReadLeaderboardsDuringAnOutage(t *testing.T) {
 
 			user.AnswerNewCards(1, testsupport.CorrectIndex)
 
-			server.WaitUntil(func() bool { return len(user.GetLeaderboard(guild, api.CategoryHistory)) == 1 })
+			require.Len(t, user.GetLeaderboard(guild, api.CategoryHistory), 1)
 		})
 	}
 }

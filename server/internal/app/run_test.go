@@ -27,10 +27,7 @@ func TestShutdownCompletesARequestInProgress(t *testing.T) {
 		defer close(statuses)
 		statuses <- user.Patch("/me", map[string]any{"reminderTime": "08:30"}).Status
 	}()
-	server.WaitUntil(func() bool {
-		return testsupport.ListValues[bool](t, server.Pool,
-			`SELECT count(*) > 0 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`)[0]
-	})
+	testsupport.WaitForLockWaiters(t, server.Pool, 1)
 
 	server.StartShutdown()
 	server.WaitUntil(func() bool { return !acceptsConnections(strings.TrimPrefix(server.URL, "http://")) })

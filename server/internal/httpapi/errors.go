@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"math"
@@ -64,8 +65,12 @@ func abortWithPanic(c *gin.Context, recovered any) {
 }
 
 // abortWithBodyError replaces the decoder's message, which names Go types.
-func abortWithBodyError(c *gin.Context, _ error) {
-	abortWithError(c, apperror.NewInvalidField("body", "does not match the schema"))
+func abortWithBodyError(c *gin.Context, err error) {
+	field := "body"
+	if typeErr, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		field = typeErr.Field
+	}
+	abortWithError(c, apperror.NewInvalidField(field, "does not match the schema"))
 }
 
 // abortWithParameterError keeps only the first clause of err, which names the parameter.

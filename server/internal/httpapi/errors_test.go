@@ -7,6 +7,8 @@ import (
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/require"
 
 	"witmark/server/api"
@@ -36,4 +38,10 @@ func TestUnexpectedErrorIsReplacedByAGenericOne(t *testing.T) {
 
 	require.Equal(t, api.ErrorCodeInternalError, actual.Code)
 	require.Equal(t, "internal server error", actual.Message)
+}
+
+func TestDeadlockIsReportedAsRetryable(t *testing.T) {
+	actual := toAppError(&pgconn.PgError{Code: pgerrcode.DeadlockDetected})
+
+	require.Equal(t, api.ErrorCodeServiceUnavailable, actual.Code)
 }

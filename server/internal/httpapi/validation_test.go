@@ -35,6 +35,7 @@ func TestInvalidRequestErrorNamesTheField(t *testing.T) {
 		{"POST", "/attempts", `{"questionId":"q1","chosenIndex":0,"clientId":"123"}`, "clientId"},
 		{"POST", "/attempts", attemptPrefix + `"chosenIndex":4}`, "chosenIndex"},
 		{"POST", "/attempts", attemptPrefix + `"chosenIndex":0.5}`, "chosenIndex"},
+		{"POST", "/attempts", attemptPrefix + `"chosenIndex":1.0}`, "chosenIndex"},
 		{"POST", "/attempts", attemptPrefix + `"chosenIndex":0,"answeredAt":"2027-02-30T00:00:00Z"}`, "answeredAt"},
 	} {
 		message := user.Send(testCase.method, testCase.path, []byte(testCase.body)).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)

@@ -74,13 +74,14 @@ func IsUniqueViolation(err error, constraintName string) bool {
 	return ok && pgErr.Code == pgerrcode.UniqueViolation && pgErr.ConstraintName == constraintName
 }
 
-// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or
-// overloaded, so that the same request can succeed later.
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or overloaded,
+// or has rolled back a deadlocked transaction, so that the same request can succeed later.
 func IsUnavailable(err error) bool {
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return pgerrcode.IsConnectionException(pgErr.Code) ||
 			pgerrcode.IsInsufficientResources(pgErr.Code) ||
-			pgerrcode.IsOperatorIntervention(pgErr.Code)
+			pgerrcode.IsOperatorIntervention(pgErr.Code) ||
+			pgerrcode.IsTransactionRollback(pgErr.Code)
 	}
 	_, isNetworkError := errors.AsType[net.Error](err) // Includes context.DeadlineExceeded.
 	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)

@@ -2,7 +2,6 @@ package review_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -29,25 +28,6 @@ func readIsSuspended(t *testing.T, server *apitest.Server) bool {
 func executeSQL(t *testing.T, server *apitest.Server, sql string) {
 	_, err := server.Pool.Exec(t.Context(), sql)
 	assert.NoError(t, err)
-}
-
-// runDuringTransaction runs sql in a transaction, and commits it once action waits for its locks.
-func runDuringTransaction(t *testing.T, server *apitest.Server, sql string, action func()) {
-	tx, err := server.Pool.Begin(t.Context())
-	require.NoError(t, err)
-	_, err = tx.Exec(t.Context(), sql)
-	assert.NoError(t, err)
-	done := make(chan struct{})
-	go func() {
-		defer close(done)
-		action()
-	}()
-	assert.Eventually(t, func() bool {
-		result, err := server.Pool.Exec(t.Context(), `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`)
-		return err == nil && result.RowsAffected() > 0
-	}, 30*time.Second, 5*time.Millisecond)
-	require.NoError(t, tx.Commit(t.Context()))
-	<-done
 }
 
 func TestDeactivatedQuestionLeavesTheFeedAndTheDueCount(t *testing.T) {
@@ -89,7 +69,7 @@ func TestAttemptDuringADeactivationCreatesASuspendedCard(t *testing.T) {
 	server, user, questionID := setUpQuestion(t)
 	user.IssueCards(1)
 
-	runDuringTransaction(t, server, deactivateSQL, func() { user.AnswerCard(questionID, testsupport.CorrectIndex) })
+	testsupport.RunDuringTransaction(t, server.Pool, deactivateSQL, func() { user.AnswerCard(questionID, testsupport.CorrectIndex) })
 
 	assert.True(t, readIsSuspended(t, server))
 }
@@ -97,7 +77,7 @@ func TestAttemptDuringADeactivationCreatesASuspendedCard(t *testing.T) {
 func TestCardInsertedDuringADeactivationIsSuspended(t *testing.T) {
 	server, _, _ := setUpQuestion(t)
 
-	runDuringTransaction(t, server, deactivateSQL, func() { executeSQL(t, server, insertCardSQL) })
+	testsupport.RunDuringTransaction(t, server.Pool, deactivateSQL, func() { executeSQL(t, server, insertCardSQL) })
 
 	assert.True(t, readIsSuspended(t, server))
 }
@@ -105,7 +85,7 @@ func TestCardInsertedDuringADeactivationIsSuspended(t *testing.T) {
 func TestDeactivationDuringAnInsertSuspendsTheCard(t *testing.T) {
 	server, _, _ := setUpQuestion(t)
 
-	runDuringTransaction(t, server, insertCardSQL, func() { executeSQL(t, server, deactivateSQL) })
+	testsupport.RunDuringTransaction(t, server.Pool, insertCardSQL, func() { executeSQL(t, server, deactivateSQL) })
 
 	assert.True(t, readIsSuspended(t, server))
 }
