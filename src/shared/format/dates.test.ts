@@ -1,5 +1,6 @@
+import {changeDeviceTimezone} from '../../../dev/testing/timezone';
 import {createI18n} from '../i18n';
-import {countCalendarDays, formatRelativeDate, formatTime} from './dates';
+import {countCalendarDays, formatRelativeDate} from './dates';
 
 const {t} = createI18n();
 
@@ -18,6 +19,10 @@ test.each([
   expect(formatRelativeDate(t, date, '2027-01-08T09:00:00Z')).toBe(expected);
 });
 
-test('midnight reads 12:00 AM', () => {
-  expect(formatTime('2027-01-08T00:00:00Z')).toBe('12:00 AM');
+test('"Yesterday" follows the current time zone', () => {
+  changeDeviceTimezone('Asia/Tokyo');
+
+  expect(
+    formatRelativeDate(t, '2027-01-08T09:00:00Z', '2027-01-08T16:00:00Z'),
+  ).toBe('Yesterday');
 });

@@ -11,11 +11,6 @@ export function formatLongDate(date: DateInput): string {
   return toWallClock(date).format('MMMM D, YYYY');
 }
 
-/** "7:30 PM". */
-export function formatTime(date: DateInput): string {
-  return toWallClock(date).format('h:mm A');
-}
-
 /** The number of local midnights between `from` and `to`. */
 export function countCalendarDays(from: DateInput, to: DateInput): number {
   return toWallClock(to)

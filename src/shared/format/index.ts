@@ -4,7 +4,6 @@ export {
   formatLongDate,
   formatRelativeDate,
   formatShortDate,
-  formatTime,
 } from './dates';
 export {formatDuration, formatInterval} from './durations';
 export {

@@ -49,7 +49,7 @@ export function toWallClock(time: DateInput): Dayjs {
   );
 }
 
-function getUtcOffsetMs(timeMs: number): number {
+export function getUtcOffsetMs(timeMs: number): number {
   return toWallClock(timeMs).valueOf() - timeMs;
 }
 
