@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import type {LaunchOptions} from '@playwright/test';
 
-const executableNames = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page in about half the time.
+const executableNames = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
