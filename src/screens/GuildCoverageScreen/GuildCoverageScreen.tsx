@@ -11,7 +11,7 @@ import {
 } from '../../entities/guild';
 import {GuildGoneView, RowsSkeleton} from '../../features/guilds';
 import type {RootRoutes} from '../../shared/navigation';
-import {useTheme} from '../../shared/theme';
+import {maxFontScales, useTheme} from '../../shared/theme';
 import {
   CollapsingHeaderScreen,
   IconButton,
@@ -56,10 +56,18 @@ export function GuildCoverageScreen({
       backdrop={<Stage centerY={0.6} style={StyleSheet.absoluteFill} />}
       heading={
         <>
-          <Text role="heading" variant="heading" color="onStage">
+          <Text
+            role="heading"
+            variant="heading"
+            color="onStage"
+            maxFontSizeMultiplier={maxFontScales.large}>
             {title}
           </Text>
-          <Text variant="caption" color="onStageSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="onStageSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.large}>
             {guildName}
           </Text>
         </>

@@ -28,6 +28,7 @@ export function GuildMemberName({
         variant={variant}
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.large}
         style={styles.name}>
         {getGuildMemberName(t, guildMember)}
       </Text>

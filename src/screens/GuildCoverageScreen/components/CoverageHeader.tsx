@@ -67,7 +67,10 @@ export function CoverageHeader({
           maxFontSizeMultiplier={maxFontScales.large}>
           {title}
         </Text>
-        <Text variant="explanation" color="onStageSecondary">
+        <Text
+          variant="explanation"
+          color="onStageSecondary"
+          maxFontSizeMultiplier={maxFontScales.large}>
           {message}
         </Text>
       </View>

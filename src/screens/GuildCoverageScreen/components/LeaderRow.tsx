@@ -39,7 +39,10 @@ export function LeaderRow({
       style={styles.row}>
       <CategoryTile category={category} />
       <View style={styles.texts}>
-        <Text variant="explanation" font="bold">
+        <Text
+          variant="explanation"
+          font="bold"
+          maxFontSizeMultiplier={maxFontScales.large}>
           {categoryName}
         </Text>
         <View style={styles.leader}>

@@ -33,6 +33,9 @@ export function RosterEntry({
       <View accessible style={styles.rowTexts}>
         <GuildMemberName guildMember={guildMember} />
         <View style={styles.rowDetails}>
+          {isOwner && (
+            <Pill label={t('guilds.owner')} tone="accent" size="small" />
+          )}
           {guildMember.isMember && <MemberBadge />}
           <Text variant="caption" font="medium" color="textSecondary">
             {t('guilds.roster.joined', {
@@ -41,7 +44,6 @@ export function RosterEntry({
           </Text>
         </View>
       </View>
-      {isOwner && <Pill label={t('guilds.owner')} tone="accent" size="small" />}
       {isRemovable && (
         <Touchable
           aria-label={t('guilds.roster.remove', {

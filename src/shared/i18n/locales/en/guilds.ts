@@ -9,7 +9,7 @@ export const guilds = {
   loadFailed: 'We couldn’t load this guild.',
   codeLabel: 'Guild code',
   stale: {
-    offline: 'Offline. Updates resume when you reconnect.',
+    offline: 'Offline. Reconnect for live updates.',
     failed: 'Couldn’t update. Tap to retry.',
   },
   list: {
@@ -165,7 +165,7 @@ export const guilds = {
   },
   coverage: {
     title: 'Subject coverage',
-    detail: 'Your strongest player in each subject',
+    detail: 'The best player in each subject',
     loadFailed: 'We couldn’t load the coverage.',
     total: 'of {{total}}',
     summary: '{{coveredCount}} of {{total}} subjects covered',
