@@ -59,7 +59,7 @@ test('the day’s first answer skips that day’s reminder', async ({
 test('an uploaded photo is shown as the server re-encoded it', async ({
   page,
 }) => {
-  await choosePhoto(page, 'assets/sprites/seedling.webp');
+  await choosePhoto(page, 'assets/topics/ancient-world.webp');
 
   await expect(
     page.locator('img[src^="data:image/jpeg"]').last(),

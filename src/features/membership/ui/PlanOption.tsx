@@ -90,7 +90,6 @@ const useStyleSheet = defineStyles(
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      justifyContent: 'space-between',
       columnGap: spacing.sm,
     },
     description: {flexShrink: 1},
@@ -104,6 +103,7 @@ const useStyleSheet = defineStyles(
       flexDirection: isCompact ? 'column' : 'row',
       alignItems: isCompact ? 'flex-end' : 'baseline',
       columnGap: 3,
+      marginLeft: 'auto',
     },
   }),
 );
