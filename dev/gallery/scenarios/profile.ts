@@ -1,7 +1,6 @@
 import {createSampleRatings, createSampleStreak} from '../../samples/ratings';
 import {createProfileTabState} from '../../testing/navigationStates';
 import {type AppScenario, goOffline, type Scenario} from '../scenario';
-import {setUpRegularPlayer} from './feed/setUp';
 import {answerSteps} from './profile/answerSteps';
 import {createProfileScenario} from './profile/createProfileScenario';
 import {disconnectRoute} from './profile/disconnectRoute';
@@ -50,7 +49,6 @@ const sampleScenarios: AppScenario[] = [
   },
   {
     name: 'profile/offline-with-data',
-    setUp: setUpRegularPlayer,
     steps: [
       {action: 'press', role: 'tab', name: 'Feed'},
       ...answerSteps,

@@ -6,7 +6,6 @@ import {
   type Scenario,
   type Step,
 } from '../scenario';
-import {setUpRegularPlayer} from './feed/setUp';
 import {answerSteps, waitForCard} from './profile/answerSteps';
 import {createProfileScenario} from './profile/createProfileScenario';
 
@@ -39,7 +38,6 @@ export const scenarios: Scenario[] = [
   {
     name: 'menu/sign-out-pending',
     user: sampleLevel,
-    setUp: setUpRegularPlayer,
     steps: [
       waitForCard,
       goOffline,

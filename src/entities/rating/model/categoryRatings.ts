@@ -12,7 +12,7 @@ export interface RatedCategory extends CategoryRating {
 }
 
 export function isRated(entry: CategoryRating): entry is RatedCategory {
-  return entry.rating !== null;
+  return entry.rating !== null && entry.tier !== null;
 }
 
 /** The rated categories, highest rating first. */
