@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {PushPermission} from '../../../shared/services';
-import {spacing} from '../../../shared/theme';
+import {spacing, useHasLargeText} from '../../../shared/theme';
 import {Icon, ListRow, Text} from '../../../shared/ui';
 
 const statusAppearances = {
@@ -18,18 +18,25 @@ export function PermissionRow({
   permission: PushPermission;
 }): ReactElement {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
   const {icon, color} = statusAppearances[permission];
   const isDenied = permission === 'denied';
+  const title = t('reminder.permission.title');
+  const status = t(`reminder.permission.${permission}`);
+
+  if (hasLargeText) {
+    return <ListRow title={title} value={status} />;
+  }
   return (
     <ListRow
       icon={isDenied ? 'bell-off' : 'message-badge'}
       tone={isDenied ? 'warning' : 'accent'}
-      title={t('reminder.permission.title')}
+      title={title}
       trailing={
         <View style={styles.status}>
           <Icon name={icon} size={17} color={color} />
           <Text variant="label" color={color} style={styles.label}>
-            {t(`reminder.permission.${permission}`)}
+            {status}
           </Text>
         </View>
       }

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {useCurrentUser} from '../../../entities/user';
 import {getMembershipStatus, MemberCard} from '../../../features/membership';
 import {formatRelativeDate} from '../../../shared/format';
-import {useIsCompact} from '../../../shared/theme';
+import {maxFontScales, useIsCompact} from '../../../shared/theme';
 import {useServerClock} from '../../../shared/time';
 import {Text} from '../../../shared/ui';
 import {useOfferStyles} from '../styles';
@@ -27,7 +27,10 @@ export function OfferHero({hasBenefits}: {hasBenefits: boolean}): ReactElement {
           <MemberCard user={user} scale={isCompact ? 0.44 : 0.74} />
         </View>
         <View style={styles.heroTitles}>
-          <Text variant="overline" color="gold">
+          <Text
+            variant="overline"
+            color="gold"
+            maxFontSizeMultiplier={maxFontScales.large}>
             {lapsedAt
               ? t('membership.offer.lapsedOverline', {
                   date: formatRelativeDate(t, lapsedAt, clock.now()),
