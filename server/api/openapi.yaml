@@ -446,7 +446,7 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/GuildNameRequest'}
+            schema: {$ref: '#/components/schemas/GuildCreateRequest'}
       responses:
         '201': {$ref: '#/components/responses/GuildWithRoster'}
         default: {$ref: '#/components/responses/Failure'}
@@ -482,7 +482,7 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/GuildNameRequest'}
+            schema: {$ref: '#/components/schemas/GuildRenameRequest'}
       responses:
         '200': {$ref: '#/components/responses/GuildWithRoster'}
         default: {$ref: '#/components/responses/Failure'}
@@ -1159,14 +1159,24 @@ components:
         topics:
           {type: array, items: {$ref: '#/components/schemas/TopicAccuracy'}}
 
-    GuildNameRequest:
+    GuildName:
+      type: string
+      description: 3 to 30 characters after trimming and Unicode normalization.
+      maxLength: 300
+    GuildCreateRequest:
       type: object
       required: [name]
       properties:
-        name:
+        name: {$ref: '#/components/schemas/GuildName'}
+        clientId:
           type: string
-          description: 3 to 30 characters after trimming and Unicode normalization.
-          maxLength: 300
+          format: uuid
+          description: The idempotency key. A repeat with the same name returns the original guild.
+    GuildRenameRequest:
+      type: object
+      required: [name]
+      properties:
+        name: {$ref: '#/components/schemas/GuildName'}
     GuildJoinRequest:
       type: object
       required: [code]

@@ -29,7 +29,7 @@ func (s *Server) CreateUsers(userCount int) []*User {
 // CreateGuild creates a guild that joiners then join in order.
 func (u *User) CreateGuild(joiners ...*User) Guild {
 	u.t.Helper()
-	guild := Decode[api.Guild](u.Post("/guilds", api.GuildNameRequest{Name: "Quiz Team"}))
+	guild := Decode[api.Guild](u.Post("/guilds", api.GuildCreateRequest{Name: "Quiz Team"}))
 	for _, joiner := range joiners {
 		joiner.JoinGuild(guild.Code).RequireStatus(http.StatusOK)
 	}

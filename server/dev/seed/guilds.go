@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"witmark/server/api"
 	"witmark/server/internal/guild"
 	"witmark/server/internal/leaderboard"
 )
@@ -74,7 +75,7 @@ func findUserIDsByDisplayName(ctx context.Context, guilds *guild.Service) (map[s
 func createGuild(ctx context.Context, guilds guild.Service, plan guildPlan, userIDs map[string]uuid.UUID) error {
 	clock := &settableClock{now: guilds.Clock.Now().Add(-guildAge)}
 	guilds.Clock = clock
-	created, err := guilds.CreateGuild(ctx, userIDs[plan.displayNames[0]], plan.name)
+	created, err := guilds.CreateGuild(ctx, userIDs[plan.displayNames[0]], api.GuildCreateRequest{Name: plan.name})
 	if err != nil {
 		return err
 	}

@@ -97,7 +97,7 @@ func TestRequestsConcurrentWithDeletionLeaveNoRowOrFile(t *testing.T) {
 			func() *apitest.Response { return user.Delete("/me") },
 			func() *apitest.Response { return user.Get("/feed") },
 			func() *apitest.Response { return user.Post("/attempts", attempt) },
-			func() *apitest.Response { return user.Post("/guilds", api.GuildNameRequest{Name: "Night Owls"}) },
+			func() *apitest.Response { return user.Post("/guilds", api.GuildCreateRequest{Name: "Night Owls"}) },
 		}
 
 		for _, response := range testsupport.RunConcurrently(len(requests), func(index int) *apitest.Response { return requests[index]() }) {

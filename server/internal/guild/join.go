@@ -12,7 +12,6 @@ import (
 
 	"witmark/server/api"
 	"witmark/server/internal/apperror"
-	"witmark/server/internal/names"
 	"witmark/server/internal/postgres"
 	"witmark/server/internal/ratelimit"
 )
@@ -21,21 +20,6 @@ var (
 	wrongCodeRateLimit = ratelimit.Rule{Name: "wrong_guild_codes", Count: 10, Period: time.Hour}
 	errCodeNotFound    = apperror.New(api.ErrorCodeGuildCodeNotFound, "No guild with that code")
 )
-
-// CreateGuild creates a guild whose only guild member, and so its owner, is userID.
-func (s *Service) CreateGuild(ctx context.Context, userID uuid.UUID, nameInput string) (api.Guild, error) {
-	name, err := names.NormalizeGuildName(nameInput)
-	if err != nil {
-		return api.Guild{}, err
-	}
-	return storeUniqueCode(func(code string) (api.Guild, error) {
-		return s.addGuildMember(ctx, userID, func(tx pgx.Tx) (guildID uuid.UUID, err error) {
-			err = tx.QueryRow(ctx, `INSERT INTO guilds (name, code, created_at) VALUES ($1, $2, $3) RETURNING id`,
-				name, code, s.Clock.Now()).Scan(&guildID)
-			return guildID, err
-		})
-	})
-}
 
 // JoinGuild adds userID to the guild that has the code. Joining twice changes nothing.
 func (s *Service) JoinGuild(ctx context.Context, userID uuid.UUID, codeInput string) (api.Guild, error) {

@@ -17,29 +17,6 @@ import (
 // wrongCode has characters that no generated code has.
 const wrongCode = "OOOOOO"
 
-func TestTheCreatorOwnsANewGuild(t *testing.T) {
-	t.Parallel()
-	owner := apitest.NewServer(t).CreateUserWith(testsupport.User{DisplayName: "Ada"})
-
-	actual := apitest.Decode[api.Guild](owner.Post("/guilds", api.GuildNameRequest{Name: "  Quiz   Team "}).RequireStatus(http.StatusCreated))
-
-	require.Equal(t, api.Guild{
-		ID: actual.ID, Code: actual.Code, Name: "Quiz Team", OwnerID: owner.ID, CreatedAt: testsupport.StartTime,
-		Roster: []api.GuildMember{{UserID: owner.ID, DisplayName: "Ada", JoinedAt: testsupport.StartTime}},
-	}, actual)
-}
-
-func TestAnInvalidNameCreatesNoGuild(t *testing.T) {
-	t.Parallel()
-	user := apitest.NewServer(t).CreateUser()
-
-	for _, name := range []string{"ab", "   ", strings.Repeat("x", 31), "zero\u200Bwidth"} {
-		user.Post("/guilds", api.GuildNameRequest{Name: name}).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidName)
-	}
-
-	require.Empty(t, user.ListGuilds())
-}
-
 func TestJoiningAcceptsALooselyTypedCode(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -100,7 +77,7 @@ func TestConcurrentJoinsAndCreationsStopAt20Guilds(t *testing.T) {
 		if index < len(codes) {
 			return user.JoinGuild(codes[index])
 		}
-		return user.Post("/guilds", api.GuildNameRequest{Name: "Quiz Team"})
+		return user.Post("/guilds", api.GuildCreateRequest{Name: "Quiz Team"})
 	})
 
 	require.Equal(t, 10, countRefusals(responses, api.ErrorCodeGuildLimitReached))

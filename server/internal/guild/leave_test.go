@@ -114,7 +114,7 @@ func TestCreationsDuringAnAccountDeletionLeaveNoEmptyGuild(t *testing.T) {
 			if index == 0 {
 				return user.Delete("/me").Status
 			}
-			return user.Post("/guilds", api.GuildNameRequest{Name: "Quiz Team"}).Status
+			return user.Post("/guilds", api.GuildCreateRequest{Name: "Quiz Team"}).Status
 		})
 
 		require.Subset(t, []int{http.StatusNoContent, http.StatusCreated, http.StatusUnauthorized}, statuses)

@@ -43,7 +43,7 @@ func TestEveryChangeOfAGuildOrAProfileIsAnnounced(t *testing.T) {
 		"account deletion": func(f fixture) *apitest.Response { return f.other.Delete("/me") },
 		"photo":            func(f fixture) *apitest.Response { return f.other.UploadValidPhoto() },
 		"guild name": func(f fixture) *apitest.Response {
-			return f.owner.Patch(f.guild.Path, api.GuildNameRequest{Name: "Renamed"})
+			return f.owner.Patch(f.guild.Path, api.GuildRenameRequest{Name: "Renamed"})
 		},
 		"display name": func(f fixture) *apitest.Response {
 			return f.other.Post("/me/display-name", map[string]string{"displayName": "Renamed"})

@@ -18,7 +18,7 @@ func TestTheOwnerRenamesTheGuildForEveryone(t *testing.T) {
 	owner, other := server.CreateUser(), server.CreateUser()
 	guild := owner.CreateGuild(other)
 
-	renamed := apitest.Decode[api.Guild](owner.Patch(guild.Path, api.GuildNameRequest{Name: " O'Neill's <Team> "}))
+	renamed := apitest.Decode[api.Guild](owner.Patch(guild.Path, api.GuildRenameRequest{Name: " O'Neill's <Team> "}))
 
 	require.Equal(t, "O'Neill's <Team>", renamed.Name)
 	require.Equal(t, renamed, other.GetGuild(guild))
@@ -29,7 +29,7 @@ func TestAnInvalidNameLeavesTheGuildUnchanged(t *testing.T) {
 	owner := apitest.NewServer(t).CreateUser()
 	guild := owner.CreateGuild()
 
-	owner.Patch(guild.Path, api.GuildNameRequest{Name: "ab"}).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidName)
+	owner.Patch(guild.Path, api.GuildRenameRequest{Name: "ab"}).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidName)
 
 	require.Equal(t, guild.Guild, owner.GetGuild(guild))
 }
@@ -92,7 +92,7 @@ func TestOnlyTheOwnerRenamesRegeneratesAndRemoves(t *testing.T) {
 	expected := owner.GetGuild(guild)
 
 	for _, response := range []*apitest.Response{
-		other.Patch(guild.Path, api.GuildNameRequest{Name: "Renamed"}),
+		other.Patch(guild.Path, api.GuildRenameRequest{Name: "Renamed"}),
 		other.Post(guild.Path+"/code", nil),
 		other.RemoveGuildMember(guild, owner),
 	} {

@@ -17,7 +17,7 @@ func callEveryGuildRoute(user *apitest.User, guildPath string, targetID uuid.UUI
 		user.Get(guildPath),
 		user.Get(guildPath + "/leaderboard?category=history"),
 		user.Get(guildPath + "/coverage"),
-		user.Patch(guildPath, api.GuildNameRequest{Name: "Renamed"}),
+		user.Patch(guildPath, api.GuildRenameRequest{Name: "Renamed"}),
 		user.Post(guildPath+"/code", nil),
 		user.Post(guildPath+"/leave", nil),
 		user.Delete(guildPath + "/members/" + targetID.String()),

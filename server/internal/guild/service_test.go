@@ -68,7 +68,7 @@ func TestAnySequenceOfOperationsMatchesTheModel(t *testing.T) {
 	ctx, service := t.Context(), server.Guilds
 	rapid.Check(t, func(t *rapid.T) {
 		userIDs := []uuid.UUID{server.CreateUser().ID, server.CreateUser().ID, server.CreateUser().ID}
-		guild, err := service.CreateGuild(ctx, userIDs[0], "Quiz Team")
+		guild, err := service.CreateGuild(ctx, userIDs[0], api.GuildCreateRequest{Name: "Quiz Team"})
 		require.NoError(t, err)
 		_, err = service.JoinGuild(ctx, userIDs[1], guild.Code)
 		require.NoError(t, err)

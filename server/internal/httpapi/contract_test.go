@@ -39,13 +39,18 @@ func TestEveryOperationRefusesTheTokenOfADeletedUser(t *testing.T) {
 	}
 }
 
+// isResourceID excludes clientId, an idempotency key that each user chooses.
+func isResourceID(field string) bool {
+	return strings.HasSuffix(field, "Id") && field != "clientId"
+}
+
 func TestEveryOperationAnswers404ForAnotherUsersIDs(t *testing.T) {
 	t.Parallel()
 	server, _, operations := newContractFixture(t)
 	otherUser := server.CreateUser()
 
 	for _, operation := range operations {
-		if slices.ContainsFunc(operation.listFields(), func(field string) bool { return strings.HasSuffix(field, "Id") }) {
+		if slices.ContainsFunc(operation.listFields(), isResourceID) {
 			assert.Equal(t, http.StatusNotFound, operation.sendRequest(otherUser.Client, nil).Status, operation.OperationID)
 		}
 	}

@@ -19,7 +19,7 @@ func (h GuildHandlers) ListGuilds(ctx context.Context, _ ListGuildsRequestObject
 }
 
 func (h GuildHandlers) CreateGuild(ctx context.Context, request CreateGuildRequestObject) (CreateGuildResponseObject, error) {
-	result, err := h.Guilds.CreateGuild(ctx, getUserID(ctx), request.Body.Name)
+	result, err := h.Guilds.CreateGuild(ctx, getUserID(ctx), *request.Body)
 	return CreateGuild201JSONResponse{GuildWithRosterJSONResponse(result)}, err
 }
 

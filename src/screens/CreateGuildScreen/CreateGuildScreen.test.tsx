@@ -64,6 +64,18 @@ it('sends one request for two submissions', async () => {
   expect(api.listRequests('POST /guilds')).toHaveLength(1);
 });
 
+it('retries a lost response with the same clientId', async () => {
+  const {api} = await typeName('The Cousins');
+  api.loseNextResponse('POST /guilds');
+
+  await pressReturnKey();
+  await pressReturnKey();
+
+  const [first, retry] = api.listRequests('POST /guilds');
+  expect(first?.body).toHaveProperty('clientId');
+  expect(retry?.body).toEqual(first?.body);
+});
+
 it('asks before it discards a typed name', async () => {
   await typeName('The Cousins');
 

@@ -3,6 +3,7 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import {useState} from 'react';
 
 import {
   type ApiClient,
@@ -12,6 +13,7 @@ import {
   readData,
   useApi,
 } from '../../../shared/api';
+import {useServices} from '../../../shared/services';
 import {guildKeys} from './guildKeys';
 import {invalidateGuilds, isGuildGone} from './guildQueries';
 
@@ -45,9 +47,11 @@ function useGuildMutation<Variables = void>(
   });
 }
 
+/** A retry after a lost response resolves the guild that was already created. */
 export function useCreateGuild(): GuildMutation<string> {
+  const [clientId] = useState(useServices().createId);
   return useGuildMutation((api, name) =>
-    readData(api.POST('/guilds', {body: {name}})),
+    readData(api.POST('/guilds', {body: {name, clientId}})),
   );
 }
 
