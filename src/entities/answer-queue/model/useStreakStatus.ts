@@ -1,10 +1,7 @@
-import type {Streak} from '../../../shared/api';
 import {toLocalDate, useCurrentMinute} from '../../../shared/time';
-import {useStreakQuery} from '../../streak';
+import {type StreakStatus, useStreakQuery} from '../../streak';
 import {useQueueSelector} from './queueContext';
 import type {QueueState} from './queueStorage';
-
-type StreakStatus = Pick<Streak, 'currentDays' | 'isTodayComplete'>;
 
 function selectLastAnsweredAt(state: QueueState): string | null {
   const attempts = state.entries.filter(entry => entry.kind === 'attempt');

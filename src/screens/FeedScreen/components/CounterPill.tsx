@@ -1,19 +1,22 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {formatNumber} from '../../../shared/format';
-import {defineStyles, maxFontScales, useIsCompact} from '../../../shared/theme';
+import {defineStyles, maxFontScales} from '../../../shared/theme';
 import {Text, Touchable} from '../../../shared/ui';
 
 interface CounterPillProps {
   label: string;
   count?: number;
-  /** Omitted in the compact layout. */
+  /** Omitted when the text needs the room. */
   graphic: ReactElement;
   /** Tells a screen reader what `onPress` does. */
   hint: string;
   onPress: (() => void) | undefined;
 }
+
+/** In unscaled text points. */
+const MIN_WIDTH_FOR_GRAPHIC = 384;
 
 export function CounterPill({
   label,
@@ -23,16 +26,17 @@ export function CounterPill({
   onPress,
 }: CounterPillProps): ReactElement {
   const styles = useStyleSheet();
-  const isCompact = useIsCompact();
+  const {width, fontScale} = useWindowDimensions();
   const textProps = {
     variant: 'caption',
     maxFontSizeMultiplier: maxFontScales.large,
   } as const;
   const pill = (
     <View style={styles.pill}>
-      {!isCompact && graphic}
+      {width / fontScale >= MIN_WIDTH_FOR_GRAPHIC && graphic}
       <Text
         {...textProps}
+        align="center"
         color={onPress ? 'primaryText' : 'textSecondary'}
         style={styles.label}>
         {label}
@@ -55,19 +59,22 @@ export function CounterPill({
 
 const useStyleSheet = defineStyles(
   ({colors, isCompact, radii, shadows, sizes}) => ({
-    target: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+    target: {
+      flexShrink: 1,
+      minHeight: sizes.touchTarget,
+      justifyContent: 'center',
+    },
     pill: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,
       minHeight: isCompact ? 32 : 36,
-      paddingLeft: isCompact ? 10 : 9,
-      paddingRight: isCompact ? 10 : 12,
+      paddingHorizontal: 10,
       borderRadius: radii.pill,
       backgroundColor: colors.surface,
       boxShadow: shadows.card,
     },
-    label: {fontSize: isCompact ? 12 : 13},
+    label: {flexShrink: 1, fontSize: isCompact ? 12 : 13},
     count: {fontSize: isCompact ? 12 : 14},
   }),
 );

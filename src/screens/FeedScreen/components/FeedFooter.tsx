@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {Category} from '../../../shared/api';
 import {defineStyles} from '../../../shared/theme';
@@ -16,14 +16,16 @@ export function FeedFooter({
   ...pageButtonProps
 }: FeedFooterProps): ReactElement {
   const styles = useStyleSheet();
+  const {fontScale} = useWindowDimensions();
+  // A subject's name or large text needs the room that centers the page button.
+  const isCentered = category === undefined && fontScale <= 1;
   return (
     <View style={styles.footer}>
       <View style={styles.start}>
         <SubjectFilter category={category} />
       </View>
       <PageButton {...pageButtonProps} />
-      {/* A subject's name needs the room that would center the page button. */}
-      <View style={category ? undefined : styles.end}>
+      <View style={isCentered && styles.end}>
         <StreakButton />
       </View>
     </View>

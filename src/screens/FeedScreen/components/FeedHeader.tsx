@@ -60,7 +60,6 @@ const useStyleSheet = defineStyles(({gutter, isCompact, sizes, spacing}) => ({
   counters: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: isCompact ? spacing.xs : 6,
