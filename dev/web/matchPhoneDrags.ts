@@ -42,9 +42,11 @@ function isScrollable(overflow: string): boolean {
 }
 
 function canScrollVertically(element: Element, distanceY: number): boolean {
-  const {scrollTop, scrollHeight, clientHeight} = element;
+  const {scrollTop, clientHeight, firstElementChild} = element;
+  // scrollHeight would include an entering view's transform, which a phone does not scroll to.
+  const contentHeight = firstElementChild?.clientHeight ?? 0;
   const range =
-    distanceY > 0 ? scrollTop : scrollHeight - clientHeight - scrollTop;
+    distanceY > 0 ? scrollTop : contentHeight - clientHeight - scrollTop;
   return range > 1 && isScrollable(getComputedStyle(element).overflowY);
 }
 
