@@ -32,7 +32,7 @@ func (s *Service) GetHistory(ctx context.Context, userID uuid.UUID, category api
 // LIMIT 1 keeps each an index probe; as a join, PostgreSQL reads the whole history.
 func queueReadPoints(batch *pgx.Batch, userID uuid.UUID, category api.Category, target *[]api.RatingPoint) {
 	batch.Queue(`
-		SELECT attempt_number, rating_after AS rating, first_attempt_rating_after AS first_attempt_rating, rated_at AS at
+		SELECT attempt_number, rating_after, first_attempt_rating_after, rated_at
 		FROM (
 			SELECT DISTINCT 1 + point_index * (answered - 1) / 99 AS sampled_number
 			FROM category_ratings, generate_series(0, 99) AS point_index
@@ -42,7 +42,13 @@ func queueReadPoints(batch *pgx.Batch, userID uuid.UUID, category api.Category, 
 		) AS attempt
 		ORDER BY attempt_number`,
 		userID, category,
-	).Query(postgres.CollectWith(target, pgx.RowToStructByName[api.RatingPoint]))
+	).Query(postgres.CollectWith(target, scanPoint))
+}
+
+func scanPoint(row pgx.CollectableRow) (api.RatingPoint, error) {
+	var point api.RatingPoint
+	err := row.Scan(&point.AttemptNumber, &point.Rating, &point.FirstAttemptRating, &point.At)
+	return point, err
 }
 
 func queueReadRecentAttempts(batch *pgx.Batch, userID uuid.UUID, category api.Category, target *[]api.PastAttempt) {
