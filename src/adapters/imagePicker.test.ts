@@ -3,9 +3,14 @@ import {launchImageLibrary} from 'react-native-image-picker';
 import {imagePicker} from './imagePicker';
 
 jest.mock('react-native-file-access', () => ({
-  FileSystem: {unlink: jest.fn()},
+  Dirs: {CacheDir: '/cache'},
+  FileSystem: {ls: jest.fn(async () => []), unlink: jest.fn()},
 }));
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+
+beforeEach(() => {
+  jest.mocked(FileSystem.unlink).mockClear();
+});
 
 test('resolves the picked image’s bytes and media type', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({
@@ -21,13 +26,27 @@ test.each([
   ['file:///cache/copy.jpg', [['file:///cache/copy.jpg']]],
   ['content://media/original', []],
 ])('after reading %s, deletes %j', async (uri, expectedCalls) => {
-  jest.mocked(FileSystem.unlink).mockClear();
   jest.mocked(launchImageLibrary).mockResolvedValue({assets: [{uri}]});
   jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response('bytes'));
 
   await imagePicker.pickImage();
 
   expect(jest.mocked(FileSystem.unlink).mock.calls).toEqual(expectedCalls);
+});
+
+test('deletes the library’s full-size copy and no other cached file', async () => {
+  jest
+    .mocked(launchImageLibrary)
+    .mockResolvedValue({assets: [{uri: 'data:image/png;base64,AQID'}]});
+  jest
+    .mocked(FileSystem.ls)
+    .mockResolvedValueOnce(['rn_image_picker_lib_temp_1.jpg', 'shared']);
+
+  await imagePicker.pickImage();
+
+  expect(jest.mocked(FileSystem.unlink).mock.calls).toEqual([
+    ['/cache/rn_image_picker_lib_temp_1.jpg'],
+  ]);
 });
 
 test('resolves null when the user cancels', async () => {
