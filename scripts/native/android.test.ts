@@ -58,6 +58,22 @@ test('opens witmark:// links', () => {
   );
 });
 
+test('requests the photo picker’s backport', () => {
+  expect(application.service).toContainEqual(
+    expect.objectContaining({
+      'meta-data': {name: 'photopicker_activity:0:required', value: ''},
+    }),
+  );
+});
+
+test('the declared Notifee repository contains app.notifee:core', () => {
+  const repositoryPath = readFileSync('android/build.gradle', 'utf8').match(
+    /notifeeRepositoryUrl = uri\("(.+)"\)/,
+  )?.[1];
+
+  expect(existsSync(`android/${repositoryPath}/app/notifee/core`)).toBe(true);
+});
+
 test('disables backups', () => {
   expect(application.allowBackup).toBe('false');
 });

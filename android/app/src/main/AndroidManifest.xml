@@ -56,6 +56,18 @@
             </intent-filter>
         </activity>
 
+        <!-- Makes Google Play services install the photo picker below API level 30. -->
+        <service
+            android:name="com.google.android.gms.metadata.ModuleDependencies"
+            android:enabled="false"
+            android:exported="false"
+            tools:ignore="MissingClass">
+            <intent-filter>
+                <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+            </intent-filter>
+            <meta-data android:name="photopicker_activity:0:required" android:value="" />
+        </service>
+
         <service
             android:name="app.notifee.core.ForegroundService"
             tools:ignore="MissingClass"
