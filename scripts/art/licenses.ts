@@ -1,6 +1,8 @@
-// Writes assets/licenses.json. Run `npx tsx scripts/art/licenses.ts` after a dependency changes.
+// Writes assets/licenses.json. After a dependency changes, run
+// `npm run bundle && npx tsx scripts/art/licenses.ts`.
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {dependencies} from '../../package.json';
+import {findPackageDirectories} from './packageDirectories';
 
 interface LicenseSource {
   name: string;
@@ -31,14 +33,30 @@ const ASSET_SOURCES: LicenseSource[] = [
   },
 ];
 
+const SOURCE_MAP_PATHS = [
+  '.output/bundles/android.js.map',
+  '.output/bundles/ios.js.map',
+];
+
+const META_LICENSE_PATH = 'node_modules/react-native/LICENSE';
+
 /** Notices for the packages that publish no license file. */
 const SUPPLIED_TEXT_PATHS: Record<string, string> = {
   '@react-native-async-storage/async-storage':
     'assets/notices/async-storage.txt',
+  '@react-native/assets-registry': META_LICENSE_PATH,
+  '@react-native/js-polyfills': META_LICENSE_PATH,
+  '@react-native/normalize-colors': META_LICENSE_PATH,
+  '@react-native/virtualized-lists': META_LICENSE_PATH,
+  'fast-base64-decode': 'assets/notices/fast-base64-decode.txt',
+  'metro-runtime': META_LICENSE_PATH,
 };
 
-function findPackageSource(name: string): LicenseSource {
-  const directory = `node_modules/${name}`;
+function readModulePaths(sourceMapPath: string): string[] {
+  return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
+}
+
+function findPackageSource(name: string, directory: string): LicenseSource {
   const {license} = JSON.parse(
     readFileSync(`${directory}/package.json`, 'utf8'),
   );
@@ -65,9 +83,16 @@ function unwrapParagraphs(text: string): string {
     .join('\n\n');
 }
 
+const packageDirectories = findPackageDirectories([
+  ...SOURCE_MAP_PATHS.flatMap(readModulePaths),
+  // A dependency's native code ships even if none of its modules is bundled.
+  ...Object.keys(dependencies).map(name => `node_modules/${name}/package.json`),
+]);
 const sources = [
   ...ASSET_SOURCES,
-  ...Object.keys(dependencies).map(findPackageSource),
+  ...[...packageDirectories]
+    .map(([name, directory]) => findPackageSource(name, directory))
+    .sort((first, second) => first.name.localeCompare(second.name, 'en')),
 ];
 const entries = sources.map(({name, license, textPath}) =>
   JSON.stringify({
