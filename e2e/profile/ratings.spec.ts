@@ -35,3 +35,18 @@ test('an answer in the feed reaches its row, graph and explanation', async ({
 
   await expect(page.getByRole('dialog').getByText('It says so.')).toBeVisible();
 });
+
+test('a tap on the selected tab scrolls back to the top', async ({
+  page,
+  phone,
+  player: _player,
+}) => {
+  await launchProfile(phone);
+  await page
+    .getByRole('button', {name: 'General Knowledge. Unrated'})
+    .scrollIntoViewIfNeeded();
+
+  await page.getByRole('tab', {name: 'Profile'}).tap();
+
+  await expect(page.getByText('A blank sheet')).toBeInViewport();
+});

@@ -11,5 +11,5 @@ export {
   useQueueSelector,
 } from './model/queueContext';
 export {NewerFormatError} from './model/queueStorage';
-export {useIsDayComplete, useStreakStatus} from './model/useStreakStatus';
+export {useCurrentStreak, useIsDayComplete} from './model/useCurrentStreak';
 export {AnswerQueueProvider} from './ui/AnswerQueueProvider';

@@ -3,7 +3,6 @@ export {categories, categoryIcons} from './model/categories';
 export * from './model/categoryRatings';
 export {describeNextTier} from './model/describeNextTier';
 export {
-  getNextTierProgress,
   getTierFillRatio,
   getTierForRating,
   tiers,

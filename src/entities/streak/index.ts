@@ -1,4 +1,8 @@
-export {invalidateStreak, useStreakQuery} from './api/streakQueries';
+export {
+  addCompletedDate,
+  invalidateStreak,
+  useStreakQuery,
+} from './api/streakQueries';
 export * from './model/describeStreak';
 export {updateStreak} from './model/updateStreak';
 export {MiniCalendar} from './ui/MiniCalendar';

@@ -11,7 +11,11 @@ import {
 } from '../../../dev/testing';
 import {flushRequests} from '../../../dev/testing/feed';
 import {pressButton} from '../../../dev/testing/interactions';
-import type {Category, PastAttempt} from '../../shared/api';
+import {
+  type Category,
+  type PastAttempt,
+  REQUEST_TIMEOUT_MS,
+} from '../../shared/api';
 
 let environment: TestEnvironment;
 
@@ -38,11 +42,18 @@ beforeEach(() => {
   addSampleProfile(environment);
 });
 
-it('shows the distance to the next tier and the accuracy', async () => {
+it('shows the distance to the next tier', async () => {
   await renderCategory('history');
 
   expect(await screen.findByText('138 to Hard')).toBeOnTheScreen();
-  expect(screen.getByText('46 answered · 59% correct')).toBeOnTheScreen();
+});
+
+it('shows the accuracy', async () => {
+  await renderCategory('history');
+
+  expect(
+    await screen.findByText('46 answered · 59% correct'),
+  ).toBeOnTheScreen();
 });
 
 it('describes the graph to screen readers', async () => {
@@ -123,7 +134,7 @@ it('recovers from a timeout with Retry', async () => {
     'GET /ratings/{category}/history',
   );
   await renderCategory('history');
-  await advanceTime(10_000);
+  await advanceTime(REQUEST_TIMEOUT_MS);
   restoreRoute();
 
   await pressButton('Retry');

@@ -12,17 +12,8 @@ import {
 } from '../../entities/rating';
 import {joinDetails} from '../../shared/format';
 import type {ProfileStackRoutes} from '../../shared/navigation';
-import {
-  categoryPalettes,
-  createGradient,
-  maxFontScales,
-} from '../../shared/theme';
-import {
-  CollapsingHeaderScreen,
-  IconButton,
-  QueryContent,
-  Text,
-} from '../../shared/ui';
+import {categoryPalettes, maxFontScales} from '../../shared/theme';
+import {CollapsingHeaderScreen, QueryContent, Text} from '../../shared/ui';
 import {CategoryArt} from './components/CategoryArt';
 import {HistoryCards} from './components/HistoryCards';
 import {HistorySkeleton} from './components/HistorySkeleton';
@@ -39,26 +30,16 @@ export function CategoryDetailScreen({
   const historyQuery = useRatingHistoryQuery(category);
   const entry = ratings?.find(rating => rating.category === category);
   const title = t(`categories.${category}`);
-  const {dark} = categoryPalettes[category];
   return (
     <CollapsingHeaderScreen
-      bar={{
-        button: (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={navigation.goBack}
-            isOnStage
-          />
-        ),
-        title,
-        subtitle:
-          entry && isRated(entry)
-            ? joinDetails(formatRating(t, entry), t(`tiers.${entry.tier}`))
-            : undefined,
-        gradient: createGradient([dark, dark]),
-      }}
-      headerColor={dark}
+      title={title}
+      subtitle={
+        entry && isRated(entry)
+          ? joinDetails(formatRating(t, entry), t(`tiers.${entry.tier}`))
+          : undefined
+      }
+      onLeadingPress={navigation.goBack}
+      headerColor={categoryPalettes[category].dark}
       backdrop={<CategoryArt category={category} />}
       heading={
         <Text

@@ -1,7 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useEmailCodeForm} from '../../features/sign-in';
+import {addBreakOpportunities, useEmailCodeForm} from '../../features/sign-in';
 import type {RootRoutes} from '../../shared/navigation';
 import {
   CodeInput,
@@ -14,14 +14,14 @@ import {
   useAnnouncement,
 } from '../../shared/ui';
 import {CodeAction} from './components/CodeAction';
-import {useEmailCodeStyles} from './styles';
+import {useStyleSheet} from './styles';
 
 export function EmailCodeScreen({
   navigation,
   route,
 }: NativeStackScreenProps<RootRoutes, 'EmailCode'>): ReactElement {
   const {t} = useTranslation();
-  const styles = useEmailCodeStyles();
+  const styles = useStyleSheet();
   const {email} = route.params;
   const form = useEmailCodeForm(email);
   useAnnouncement(form.isResent ? t('signIn.code.resent') : undefined);
@@ -35,9 +35,9 @@ export function EmailCodeScreen({
         title={t('signIn.code.title')}
         message={
           <>
-            {t('signIn.code.messageStart')}
-            <Text variant="strong">{email}</Text>
-            {t('signIn.code.messageEnd')}
+            {t('signIn.code.sentTo')}
+            <Text variant="strong">{`\n${addBreakOpportunities(email)}\n`}</Text>
+            {t('signIn.code.lifetime')}
           </>
         }
       />

@@ -1,5 +1,5 @@
 import {defineStyles} from '../../shared/theme';
 
-export const useEmailCodeStyles = defineStyles(({spacing}) => ({
+export const useStyleSheet = defineStyles(({spacing}) => ({
   notice: {marginTop: spacing.md},
 }));

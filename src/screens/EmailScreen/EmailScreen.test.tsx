@@ -32,13 +32,13 @@ it('sends a code to the trimmed address', async () => {
   ]);
 });
 
-it('says where the code went', async () => {
+it('says where the code went, in an address that can wrap', async () => {
   await openEmailScreen();
 
   await submitAddress();
 
   expect(
-    screen.getByText(/We sent a code to maya@example.com/),
+    screen.getByText(/We sent a code to maya\u200B@example\u200B.com/),
   ).toBeOnTheScreen();
 });
 

@@ -12,7 +12,14 @@ import {
   renderApp,
   type TestEnvironment,
 } from '../../../dev/testing';
-import {flushRequests} from '../../../dev/testing/feed';
+import {
+  answerCard,
+  createFeedEnvironment,
+  flushRequests,
+  pressControl,
+  renderFeed,
+  setOnline,
+} from '../../../dev/testing/feed';
 import {pressButton} from '../../../dev/testing/interactions';
 import {pullToRefresh} from '../../../dev/testing/pullToRefresh';
 
@@ -43,6 +50,19 @@ describe('a fresh account', () => {
 
     expect(screen.getByRole('tab', {name: 'Feed'})).toBeSelected();
   });
+});
+
+it('shows an answer in its row when the connection drops right after it', async () => {
+  environment = createFeedEnvironment();
+  await renderFeed(environment);
+  await answerCard();
+  await setOnline(environment, false);
+
+  await pressControl('Profile', 'tab');
+
+  expect(
+    screen.getByLabelText(/1,214\. Medium\. Provisional\. 1 answered/),
+  ).toBeOnTheScreen();
 });
 
 describe('an account with ratings', () => {
@@ -194,7 +214,7 @@ describe('an account with ratings', () => {
     await screen.findByText('We couldn’t load your streak');
     restoreRoute();
 
-    await pressButton('We couldn’t load your streak, Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('12-day streak')).toBeOnTheScreen();
   });

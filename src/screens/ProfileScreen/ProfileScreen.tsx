@@ -1,7 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {
   formatAnswered,
@@ -16,13 +15,8 @@ import {
 } from '../../entities/user';
 import {useOpenSideMenu} from '../../features/side-menu';
 import {joinDetails} from '../../shared/format';
-import {useTheme} from '../../shared/theme';
-import {
-  CollapsingHeaderScreen,
-  IconButton,
-  QueryContent,
-  Stage,
-} from '../../shared/ui';
+import {useIsCompact} from '../../shared/theme';
+import {CollapsingHeaderScreen, QueryContent} from '../../shared/ui';
 import {ProfileHeading} from './components/ProfileHeading';
 import {ProfileSummary} from './components/ProfileSummary';
 import {Radar} from './components/Radar';
@@ -32,7 +26,7 @@ import {StreakCard} from './components/StreakCard';
 
 export function ProfileScreen(): ReactElement {
   const {t} = useTranslation();
-  const {colors, gradients, isCompact} = useTheme();
+  const isCompact = useIsCompact();
   const queryClient = useQueryClient();
   const openSideMenu = useOpenSideMenu();
   const user = useCurrentUser();
@@ -48,32 +42,23 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <CollapsingHeaderScreen
-      bar={{
-        button: (
-          <IconButton
-            icon="menu"
-            label={t('common.openMenu')}
-            onPress={openSideMenu}
-            isOnStage
-          />
-        ),
-        title: user.displayName ?? '',
-        subtitle: joinDetails(
-          t('common.level', {level: user.level}),
-          formatAnswered(t, user.answered),
-        ),
-        trailing: !isCompact && (
+      title={user.displayName ?? ''}
+      subtitle={joinDetails(
+        t('common.level', {level: user.level}),
+        formatAnswered(t, user.answered),
+      )}
+      trailing={
+        !isCompact && (
           <UserAvatar
             userId={user.id}
             displayName={user.displayName}
             photoId={user.photoId}
             size={36}
           />
-        ),
-        gradient: gradients.headerBar,
-      }}
-      headerColor={colors.stageDark}
-      backdrop={<Stage centerY={0.52} style={StyleSheet.absoluteFill} />}
+        )
+      }
+      leading="menu"
+      onLeadingPress={openSideMenu}
       heading={<ProfileHeading user={user} />}
       header={
         !ratingsQuery.isLoadingError && (

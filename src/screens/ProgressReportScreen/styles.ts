@@ -28,6 +28,7 @@ export const useStyleSheet = defineStyles(({gutter, spacing}) => ({
   intro: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
 }));

@@ -5,21 +5,14 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useCurrentUser} from '../../entities/user';
+import {getMembershipStatus} from '../../features/membership';
 import {SignOutSheet} from '../../features/sign-out';
-import type {User} from '../../shared/api';
 import {useIsCompact} from '../../shared/theme';
 import {ListRow} from '../../shared/ui';
 import {MenuFooter} from './components/MenuFooter';
 import {MenuHeader} from './components/MenuHeader';
 import {StrongestCategories} from './components/StrongestCategories';
 import {useStyleSheet} from './styles';
-
-function getMembershipStatus(user: User): 'active' | 'lapsed' | 'free' {
-  if (user.isMember) {
-    return 'active';
-  }
-  return user.memberNumber === null ? 'free' : 'lapsed';
-}
 
 export function SideMenuScreen(): ReactElement {
   const {t} = useTranslation();

@@ -7,12 +7,12 @@ import {useIsCompact} from '../../shared/theme';
 import {Logo, Screen, Text} from '../../shared/ui';
 import {Hero} from './components/Hero';
 import {LegalLinks} from './components/LegalLinks';
-import {useSignInStyles} from './styles';
+import {useStyleSheet} from './styles';
 
 export function SignInScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const styles = useSignInStyles();
+  const styles = useStyleSheet();
   const isCompact = useIsCompact();
   return (
     <Screen edges={['bottom']} background="surface" hasLightStatusBar>

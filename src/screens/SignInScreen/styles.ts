@@ -1,6 +1,6 @@
 import {defineStyles} from '../../shared/theme';
 
-export const useSignInStyles = defineStyles(
+export const useStyleSheet = defineStyles(
   ({formGutter, isCompact, spacing}) => ({
     content: {flexGrow: 1},
     hero: {flexGrow: 1, overflow: 'hidden'},

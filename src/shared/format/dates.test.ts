@@ -13,8 +13,9 @@ test('two minutes across midnight are one calendar day', () => {
 test.each([
   ['2027-01-08T00:00:00Z', 'Today'],
   ['2027-01-07T23:59:00Z', 'Yesterday'],
-  ['2027-01-05', 'Jan 5'],
-  ['2026-12-30', 'Dec 30, 2026'],
+  ['2027-01-09', 'Tomorrow'],
+  ['2026-07-12', 'Jul 12'],
+  ['2026-07-11', 'Jul 11, 2026'],
 ])('on January 8, 2027, %s reads "%s"', (date, expected) => {
   expect(formatRelativeDate(t, date, '2027-01-08T09:00:00Z')).toBe(expected);
 });

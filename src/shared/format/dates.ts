@@ -1,6 +1,8 @@
 import type {TFunction} from 'i18next';
 import {type DateInput, toLocalDate, toWallClock} from '../time';
 
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
 /** "Jan 5". */
 export function formatShortDate(date: DateInput): string {
   return toWallClock(date).format('MMM D');
@@ -18,22 +20,24 @@ export function countCalendarDays(from: DateInput, to: DateInput): number {
     .diff(toWallClock(from).startOf('day'), 'day');
 }
 
-/** "Today", "Yesterday", "Jan 5", or "Jan 5, 2026" for another year. */
+/** "Today", "Yesterday", "Tomorrow", "Jan 5", or "Jan 5, 2026" for a distant date. */
 export function formatRelativeDate(
   t: TFunction,
   date: DateInput,
   now: DateInput,
 ): string {
   const localDate = toLocalDate(date);
-  const today = toLocalDate(now);
-  const dayCount = countCalendarDays(localDate, today);
-  if (dayCount === 0) {
-    return t('common.today');
+  const dayOffset = countCalendarDays(now, localDate);
+  switch (dayOffset) {
+    case -1:
+      return t('common.yesterday');
+    case 0:
+      return t('common.today');
+    case 1:
+      return t('common.tomorrow');
+    default:
+      return Math.abs(dayOffset) <= MAX_DAYS_WITHOUT_YEAR
+        ? formatShortDate(localDate)
+        : toWallClock(localDate).format('MMM D, YYYY');
   }
-  if (dayCount === 1) {
-    return t('common.yesterday');
-  }
-  return toWallClock(localDate).isSame(toWallClock(today), 'year')
-    ? formatShortDate(localDate)
-    : toWallClock(localDate).format('MMM D, YYYY');
 }

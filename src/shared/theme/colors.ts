@@ -6,7 +6,6 @@ export const fixedColors = {
   transparent: 'transparent',
   white: '#FFFFFF',
   black: '#000000',
-  coral: '#FF6B6B',
   scrim: '#0A0E1A99',
   onPrimary: '#FFFFFF',
   onBright: '#111827',

@@ -1,4 +1,4 @@
-export interface GradientStop {
+interface GradientStop {
   /** Position along the gradient, from 0 to 1. */
   offset: number;
   /** An opaque color: react-native-svg discards a stop color's alpha channel. */
@@ -65,5 +65,6 @@ export type Gradients = Record<keyof typeof lightGradients, Gradient>;
 export const darkGradients: Gradients = {
   ...lightGradients,
   header: createGradient(['#1A3391', '#111B52', '#0A0E1A'], [0, 0.48, 1]),
+  headerBar: createGradient(['#0C123A', '#111B52']),
   shimmer: createFade('#FFFFFF', [0, 0.07, 0], [0.33, 0.5, 0.67]),
 };

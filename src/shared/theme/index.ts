@@ -17,8 +17,7 @@ export {motion} from './motion';
 export {radii} from './radii';
 export {sizes} from './sizes';
 export {spacing} from './spacing';
-export type {Theme} from './theme';
-export {tierPalettes, type TierPalette} from './tierPalettes';
+export {tierPalettes} from './tierPalettes';
 export {tones, type Tone} from './tones';
 export {
   fonts,

@@ -1,6 +1,6 @@
 import type {Tier} from '../api/schema.gen';
 
-export interface TierPalette {
+interface TierPalette {
   /** Colors text on light surfaces. */
   base: string;
   /** Colors text on dark surfaces. */

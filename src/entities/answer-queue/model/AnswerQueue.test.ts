@@ -26,6 +26,7 @@ function createEntry({account}: TestEnvironment, index = 0): AttemptEntry {
     clientId: `client-${index}`,
     chosenIndex: index % 4,
     answeredAt: new Date().toISOString(),
+    localDate: '2027-01-04',
     timezone: 'UTC',
   };
 }

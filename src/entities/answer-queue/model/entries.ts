@@ -33,6 +33,8 @@ const attemptEntrySchema = v.object({
   clientId: v.string(),
   chosenIndex: v.number(),
   answeredAt: v.string(),
+  /** The date of `answeredAt` in `timezone`, as YYYY-MM-DD. */
+  localDate: v.string(),
   timezone: v.string(),
 });
 

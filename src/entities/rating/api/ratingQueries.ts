@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  type AttemptResult,
   type Category,
   type CategoryRating,
   persistedQueryOptions,
@@ -14,7 +15,7 @@ import {
   type TopicAccuracy,
   useApi,
 } from '../../../shared/api';
-import {getTierForRating} from '../model/tiers';
+import {applyAttempt} from '../model/applyAttempt';
 
 const RATINGS_KEY = 'ratings';
 
@@ -90,17 +91,14 @@ export function invalidateRatings(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({queryKey: [RATINGS_KEY]});
 }
 
-/** Writes an attempt's rating into the cached list, without a request. */
-export function setCachedRating(
+/** Applies a rated attempt to the cached list, without a request. */
+export function addCachedAttempt(
   queryClient: QueryClient,
-  category: Category,
-  rating: number,
+  result: AttemptResult,
 ): void {
   queryClient.setQueryData<CategoryRating[]>([RATINGS_KEY], ratings =>
     ratings?.map(entry =>
-      entry.category === category
-        ? {...entry, rating, tier: getTierForRating(rating)}
-        : entry,
+      entry.category === result.category ? applyAttempt(entry, result) : entry,
     ),
   );
 }

@@ -9,7 +9,7 @@ export const tiers: readonly Tier[] = [
   'legendary',
 ];
 
-export const POINTS_PER_TIER = 400;
+const POINTS_PER_TIER = 400;
 
 /** Where each tier starts on a meter. Easy also covers every lower rating. */
 export const tierThresholds: Record<Tier, number> = {
@@ -32,7 +32,7 @@ export function getTierFillRatio(tier: Tier, rating: number): number {
   );
 }
 
-export interface NextTierProgress {
+interface NextTierProgress {
   nextTier: Tier;
   remainingPoints: number;
 }

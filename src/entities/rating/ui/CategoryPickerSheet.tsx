@@ -71,7 +71,7 @@ export function CategoryPickerSheet({
   );
 }
 
-const useStyleSheet = defineStyles(({colors, radii, spacing}) => ({
+const useStyleSheet = defineStyles(({colors, isCompact, radii, spacing}) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -83,7 +83,7 @@ const useStyleSheet = defineStyles(({colors, radii, spacing}) => ({
     flexBasis: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 50,
+    minHeight: isCompact ? 46 : 50,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,

@@ -3,12 +3,10 @@ import type {TFunction} from 'i18next';
 import type {Streak} from '../../../shared/api';
 import {joinSentences} from '../../../shared/format';
 
-export type StreakStatus = Pick<Streak, 'currentDays' | 'isTodayComplete'>;
-
 /** "12-day streak". */
 export function describeStreakLength(
   t: TFunction,
-  {currentDays}: StreakStatus,
+  {currentDays}: Streak,
 ): string {
   return t('streak.length', {count: currentDays});
 }
@@ -16,7 +14,7 @@ export function describeStreakLength(
 /** "Today is done", or what today still needs. */
 export function describeToday(
   t: TFunction,
-  {currentDays, isTodayComplete}: StreakStatus,
+  {currentDays, isTodayComplete}: Streak,
 ): string {
   if (isTodayComplete) {
     return t('streak.today.complete');
@@ -24,7 +22,7 @@ export function describeToday(
   return t(currentDays > 0 ? 'streak.today.extend' : 'streak.today.start');
 }
 
-export function describeStreak(t: TFunction, streak: StreakStatus): string {
+export function describeStreak(t: TFunction, streak: Streak): string {
   return joinSentences(
     describeStreakLength(t, streak),
     describeToday(t, streak),

@@ -5,21 +5,12 @@ import {Icon, Sprite} from '../../../shared/ui';
 interface StreakFlameProps {
   isLit: boolean;
   size: number;
-  isOnStage?: boolean;
 }
 
-export function StreakFlame({
-  isLit,
-  size,
-  isOnStage = false,
-}: StreakFlameProps): ReactElement {
+export function StreakFlame({isLit, size}: StreakFlameProps): ReactElement {
   return isLit ? (
     <Sprite name="fire" size={size} />
   ) : (
-    <Icon
-      name="fire"
-      size={size}
-      color={isOnStage ? 'onStageSecondary' : 'borderStrong'}
-    />
+    <Icon name="fire" size={size} color="borderStrong" />
   );
 }

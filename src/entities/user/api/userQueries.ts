@@ -15,6 +15,7 @@ import {
   type User,
   type UserUpdateRequest,
 } from '../../../shared/api';
+import {addLevelAnswer} from '../model/level';
 
 const CURRENT_USER_KEY = ['currentUser'];
 
@@ -40,21 +41,13 @@ export function invalidateCurrentUser(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({queryKey: CURRENT_USER_KEY});
 }
 
-/** Counts a rated attempt in the cached user. Only a new level needs a request. */
+/** Counts a rated attempt in the cached user, without a request. */
 export function countUserAttempt(queryClient: QueryClient): void {
-  const user = queryClient.setQueryData<User>(
+  queryClient.setQueryData<User>(
     CURRENT_USER_KEY,
-    cachedUser =>
-      cachedUser && {
-        ...cachedUser,
-        answered: cachedUser.answered + 1,
-        answersToNextLevel:
-          cachedUser.answersToNextLevel && cachedUser.answersToNextLevel - 1,
-      },
+    user =>
+      user && {...user, ...addLevelAnswer(user), answered: user.answered + 1},
   );
-  if (user?.answersToNextLevel === 0) {
-    invalidateCurrentUser(queryClient);
-  }
 }
 
 /** A mutation whose response is the changed user, which replaces the cached one. */

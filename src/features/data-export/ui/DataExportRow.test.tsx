@@ -64,7 +64,7 @@ it('asks for a connection offline', async () => {
 
   await pressControl('Export my data');
 
-  expect(screen.getByText(/data. Connect to the internet/)).toBeOnTheScreen();
+  expect(screen.getByText(/data. Reconnect/)).toBeOnTheScreen();
 });
 
 it('opens no share sheet after the user has left Settings', async () => {

@@ -6,7 +6,11 @@ import {useStore} from 'react-redux';
 import {type QueueEntry, useAnswerQueue} from '../../../entities/answer-queue';
 import type {Grade} from '../../../shared/api';
 import {useServices} from '../../../shared/services';
-import {getDeviceTimezone, useServerClock} from '../../../shared/time';
+import {
+  getDeviceTimezone,
+  toLocalDate,
+  useServerClock,
+} from '../../../shared/time';
 import {useSnackbar} from '../../../shared/ui';
 import {cardReopened} from '../model/feedSessionSlice';
 import {needsAllowance} from '../model/items';
@@ -63,12 +67,14 @@ export function useCardActions(itemId: number): CardActions {
     chooseOption: chosenIndex =>
       runAction(async ({card, progress}) => {
         if (progress.status === 'open') {
+          const answeredAt = clock.now();
           await enqueueEntry({
             kind: 'attempt',
             card,
             chosenIndex,
             clientId: createId(),
-            answeredAt: clock.now().toISOString(),
+            answeredAt: answeredAt.toISOString(),
+            localDate: toLocalDate(answeredAt),
             timezone: getDeviceTimezone(),
           });
         }

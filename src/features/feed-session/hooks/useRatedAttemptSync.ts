@@ -7,11 +7,10 @@ import {
   usePendingAnswerCount,
 } from '../../../entities/answer-queue';
 import {invalidateGuilds} from '../../../entities/guild';
-import {invalidateRatings, setCachedRating} from '../../../entities/rating';
-import {invalidateStreak, useStreakQuery} from '../../../entities/streak';
-import {countUserAttempt} from '../../../entities/user';
+import {addCachedAttempt, invalidateRatings} from '../../../entities/rating';
+import {addCompletedDate} from '../../../entities/streak';
+import {countUserAttempt, invalidateCurrentUser} from '../../../entities/user';
 import type {AttemptResult} from '../../../shared/api';
-import {toLocalDate} from '../../../shared/time';
 import {invalidateRecap} from '../api/feedQueries';
 
 /**
@@ -22,18 +21,15 @@ import {invalidateRecap} from '../api/feedQueries';
 export function useRatedAttemptSync(isFocused: boolean): void {
   const queue = useAnswerQueue();
   const queryClient = useQueryClient();
-  const {data: streak} = useStreakQuery();
   const hasPendingAnswers = usePendingAnswerCount() > 0;
   const [areOtherScreensStale, setAreOtherScreensStale] = useState(false);
 
   const applyResult = useEffectEvent(
     (entry: AttemptEntry, result: AttemptResult) => {
-      setCachedRating(queryClient, result.category, result.ratingAfter);
+      addCachedAttempt(queryClient, result);
+      addCompletedDate(queryClient, entry.localDate);
       countUserAttempt(queryClient);
       setAreOtherScreensStale(true);
-      if (!streak?.completedDates.includes(toLocalDate(entry.answeredAt))) {
-        invalidateStreak(queryClient);
-      }
       if (!result.isReview) {
         invalidateRecap(queryClient);
       }
@@ -52,6 +48,7 @@ export function useRatedAttemptSync(isFocused: boolean): void {
 
   useEffect(() => {
     if (areOtherScreensStale && !isFocused && !hasPendingAnswers) {
+      invalidateCurrentUser(queryClient);
       invalidateRatings(queryClient);
       invalidateGuilds(queryClient);
       setAreOtherScreensStale(false);

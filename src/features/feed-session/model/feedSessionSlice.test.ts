@@ -62,6 +62,7 @@ function rateCard(card: FeedCard) {
     clientId: card.questionId,
     chosenIndex: 0,
     answeredAt: NOW,
+    localDate: '2027-01-04',
     timezone: 'UTC',
   } as const;
   return queueChanged({

@@ -1,6 +1,5 @@
 import {useMemo, useState} from 'react';
 import {
-  ReduceMotion,
   type SharedValue,
   useReducedMotion,
   useSharedValue,
@@ -10,6 +9,7 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {motion} from '../../../shared/theme';
+import {crossFadeConfig} from '../../../shared/ui';
 
 export interface DrawerState {
   /** 0 when closed, 1 when open. */
@@ -21,11 +21,6 @@ export interface DrawerState {
   closeMenu: () => void;
   startDrag: () => void;
 }
-
-const CROSS_FADE = {
-  duration: motion.durations.crossFade,
-  reduceMotion: ReduceMotion.Never,
-};
 
 export function useDrawerState(): DrawerState {
   const isMotionReduced = useReducedMotion();
@@ -46,7 +41,7 @@ export function useDrawerState(): DrawerState {
       setIsMoving(true);
       progress.set(
         isMotionReduced
-          ? withTiming(target, CROSS_FADE, handleEnd)
+          ? withTiming(target, crossFadeConfig, handleEnd)
           : withSpring(target, motion.springs.sheet, handleEnd),
       );
     }

@@ -2,23 +2,18 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useStreakStatus} from '../../../entities/answer-queue';
+import {useCurrentStreak} from '../../../entities/answer-queue';
 import {
   describeStreak,
   StreakPill,
   StreakSheet,
-  updateStreak,
-  useStreakQuery,
 } from '../../../entities/streak';
 import {sizes} from '../../../shared/theme';
-import {toLocalDate, useCurrentMinute} from '../../../shared/time';
 import {Touchable} from '../../../shared/ui';
 
 export function StreakButton(): ReactElement | null {
   const {t} = useTranslation();
-  const {data: streak} = useStreakQuery();
-  const status = useStreakStatus();
-  const today = toLocalDate(useCurrentMinute());
+  const streak = useCurrentStreak();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!streak) {
     return null;
@@ -26,13 +21,13 @@ export function StreakButton(): ReactElement | null {
   return (
     <>
       <Touchable
-        aria-label={describeStreak(t, status)}
+        aria-label={describeStreak(t, streak)}
         onPress={() => setIsSheetVisible(true)}
         style={styles.target}>
-        <StreakPill streak={status} />
+        <StreakPill streak={streak} />
       </Touchable>
       <StreakSheet
-        streak={updateStreak(streak, status, today)}
+        streak={streak}
         isVisible={isSheetVisible}
         onDismiss={() => setIsSheetVisible(false)}
       />

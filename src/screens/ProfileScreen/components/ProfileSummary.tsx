@@ -80,8 +80,8 @@ const useStyleSheet = defineStyles(({colors, gutter, isCompact, spacing}) => ({
   summary: {
     flexDirection: 'row',
     marginTop: gutter - spacing.xxs,
-    marginHorizontal: isCompact ? -gutter : 0,
   },
-  figure: {flex: 1},
+  // A third of a compact screen is too narrow for the best subject's label.
+  figure: isCompact ? {flexGrow: 1, flexShrink: 1} : {flex: 1},
   divider: {width: 1, backgroundColor: colors.stageDivider},
 }));

@@ -14,9 +14,12 @@ import {
 } from '../../../entities/rating';
 import type {CategoryRating} from '../../../shared/api';
 import type {ProfileStackRoutes} from '../../../shared/navigation';
-import {maxFontScales, useIsCompact} from '../../../shared/theme';
+import {
+  maxFontScales,
+  useHasLargeText,
+  useIsCompact,
+} from '../../../shared/theme';
 import {Icon, Text, Touchable} from '../../../shared/ui';
-import {useHasLargeText} from '../hooks/useHasLargeText';
 import {useStyleSheet} from '../styles';
 
 /** Memoized, because Profile stays mounted while each answer changes one rating. */

@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useStreakStatus} from '../../../entities/answer-queue';
+import {useCurrentStreak} from '../../../entities/answer-queue';
 import {
   describeStreak,
   describeStreakLength,
@@ -10,13 +10,11 @@ import {
   MiniCalendar,
   StreakFlame,
   StreakSheet,
-  updateStreak,
   useStreakQuery,
 } from '../../../entities/streak';
 import {useOpenFeed} from '../../../shared/navigation';
-import {toLocalDate, useCurrentMinute} from '../../../shared/time';
-import {Card, Icon, ListRow, Text, Touchable} from '../../../shared/ui';
-import {useHasLargeText} from '../hooks/useHasLargeText';
+import {useHasLargeText} from '../../../shared/theme';
+import {Card, Icon, RetryCard, Text, Touchable} from '../../../shared/ui';
 import {useStyleSheet} from '../styles';
 import {StatListSkeleton} from './StatListSkeleton';
 
@@ -25,9 +23,8 @@ export function StreakCard(): ReactElement {
   const styles = useStyleSheet();
   const hasLargeText = useHasLargeText();
   const openFeed = useOpenFeed();
-  const {data: fetchedStreak, isLoadingError, refetch} = useStreakQuery();
-  const status = useStreakStatus();
-  const deviceDate = toLocalDate(useCurrentMinute());
+  const {isLoadingError, refetch} = useStreakQuery();
+  const streak = useCurrentStreak();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function handlePlay(): void {
@@ -36,21 +33,11 @@ export function StreakCard(): ReactElement {
   }
 
   if (isLoadingError) {
-    return (
-      <Card>
-        <ListRow
-          icon="fire"
-          title={t('streak.loadFailed')}
-          value={t('common.retry')}
-          onPress={refetch}
-        />
-      </Card>
-    );
+    return <RetryCard title={t('streak.loadFailed')} onRetry={refetch} />;
   }
-  if (!fetchedStreak) {
+  if (!streak) {
     return <StatListSkeleton rowCount={1} />;
   }
-  const streak = updateStreak(fetchedStreak, status, deviceDate);
   return (
     <Card>
       <Touchable

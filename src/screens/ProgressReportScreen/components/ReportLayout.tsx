@@ -2,19 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {CategoryTile, invalidateRatings} from '../../../entities/rating';
 import type {Category} from '../../../shared/api';
-import {maxFontScales, useTheme} from '../../../shared/theme';
-import {
-  CollapsingHeaderScreen,
-  IconButton,
-  Rays,
-  Stage,
-  Text,
-} from '../../../shared/ui';
-import {useStyleSheet} from '../styles';
+import {CollapsingHeaderScreen, Rays} from '../../../shared/ui';
 
 interface ReportLayoutProps {
   category: Category;
@@ -30,55 +21,15 @@ export function ReportLayout({
   children,
 }: ReportLayoutProps): ReactElement {
   const {t} = useTranslation();
-  const {colors, gradients} = useTheme();
-  const styles = useStyleSheet();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const title = t('progress.title');
-  const subtitle = t(`categories.${category}`);
-  const tile = <CategoryTile category={category} />;
   return (
     <CollapsingHeaderScreen
-      bar={{
-        button: (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={navigation.goBack}
-            isOnStage
-          />
-        ),
-        title,
-        subtitle,
-        trailing: tile,
-        gradient: gradients.headerBar,
-      }}
-      headerColor={colors.stageDark}
-      backdrop={
-        <Stage centerY={0.65} style={StyleSheet.absoluteFill}>
-          {hasRays && <Rays centerY="80%" />}
-        </Stage>
-      }
-      heading={
-        <View style={styles.row}>
-          <View style={styles.rowTexts}>
-            <Text
-              role="heading"
-              variant="subheading"
-              color="onStage"
-              maxFontSizeMultiplier={maxFontScales.large}>
-              {title}
-            </Text>
-            <Text
-              variant="caption"
-              color="onStageSecondary"
-              maxFontSizeMultiplier={maxFontScales.large}>
-              {subtitle}
-            </Text>
-          </View>
-          {tile}
-        </View>
-      }
+      title={t('progress.title')}
+      subtitle={t(`categories.${category}`)}
+      trailing={<CategoryTile category={category} />}
+      onLeadingPress={navigation.goBack}
+      backdrop={hasRays && <Rays centerY="80%" />}
       header={header}
       onRefresh={() => invalidateRatings(queryClient)}
       hasBottomInset>

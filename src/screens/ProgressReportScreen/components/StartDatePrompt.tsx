@@ -25,7 +25,7 @@ export function StartDatePrompt({
             sprite="chart-increasing"
             backgroundSprite="calendar"
             foregroundSprite="books"
-            scale={isCompact ? 0.45 : 0.95}
+            scale={isCompact ? 0.4 : 0.95}
           />
           <Text
             variant={isCompact ? 'small' : 'body'}

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {useTopicAccuracyQuery} from '../../../entities/rating';
 import type {Category} from '../../../shared/api';
-import {Card, ListGroup, ListRow, Notice, Text} from '../../../shared/ui';
+import {ListGroup, Notice, RetryCard, Text} from '../../../shared/ui';
 import {findRecommendedTopic} from '../model/recommendedTopic';
 import {useStyleSheet} from '../styles';
 import {CardSkeleton} from './CardSkeleton';
@@ -37,15 +37,7 @@ function TopicList({category}: {category: Category}): ReactElement {
   } = useTopicAccuracyQuery(category);
   if (isLoadingError) {
     return (
-      <Card>
-        <ListRow
-          icon="alert"
-          tone="warning"
-          title={t('progress.topics.loadFailed')}
-          value={t('common.retry')}
-          onPress={refetch}
-        />
-      </Card>
+      <RetryCard title={t('progress.topics.loadFailed')} onRetry={refetch} />
     );
   }
   if (!topics) {

@@ -4,12 +4,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Path} from 'react-native-svg';
 import {useTheme} from '../../../shared/theme';
 import {RadialFill, SvgCanvas} from '../../../shared/ui';
-import {useSignInStyles} from '../styles';
+import {useStyleSheet} from '../styles';
 import {CardFan} from './CardFan';
 
 export function Hero(): ReactElement {
   const {colors, gradients} = useTheme();
-  const styles = useSignInStyles();
+  const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.hero, {paddingTop: insets.top}]}>

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useServices} from '../../../shared/services';
 import {Text, TextLink, useOpenUrl} from '../../../shared/ui';
-import {useSignInStyles} from '../styles';
+import {useStyleSheet} from '../styles';
 
 export function LegalLinks(): ReactElement {
   const {t} = useTranslation();
-  const styles = useSignInStyles();
+  const styles = useStyleSheet();
   const {config} = useServices();
   const openUrl = useOpenUrl();
   return (

@@ -1,5 +1,8 @@
+import {screen} from '@testing-library/react-native';
+
 import {pressButton} from '../../../../dev/testing/interactions';
 import {renderComponent} from '../../../../dev/testing/renderComponent';
+import {fixedColors} from '../../theme';
 import {Button} from './Button';
 
 it('calls onPress without the press event', async () => {
@@ -20,5 +23,18 @@ it.each([{isLoading: true}, {isDisabled: true}])(
     await pressButton('Save');
 
     expect(onPress).not.toHaveBeenCalled();
+  },
+);
+
+it.each(['ghostOnStage', 'ghostGold'] as const)(
+  'gives a disabled %s button a stage color',
+  kind => {
+    renderComponent(
+      <Button label="Save" kind={kind} isDisabled onPress={jest.fn()} />,
+    );
+
+    expect(screen.getByText('Save')).toHaveStyle({
+      color: fixedColors.onStageSecondary,
+    });
   },
 );

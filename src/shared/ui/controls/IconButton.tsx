@@ -4,7 +4,7 @@ import {defineStyles} from '../../theme';
 import {Icon, type IconName} from '../content/Icon';
 import {Touchable} from './Touchable';
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconName;
   /** The accessibility label. */
   label: string;

@@ -1,6 +1,6 @@
 import type {ColorName} from '../../theme';
 
-export interface ButtonAppearance {
+interface ButtonAppearance {
   shape: 'filled' | 'outlined' | 'flat' | 'ghost';
   face: ColorName;
   edge: ColorName;
@@ -38,7 +38,6 @@ const appearances = {
     content: 'white',
   },
   ghost: defineGhost('primaryText'),
-  ghostDanger: defineGhost('danger'),
   ghostGold: defineGhost('gold'),
   ghostOnStage: defineGhost('onStage'),
 } satisfies Record<string, ButtonAppearance>;
@@ -47,15 +46,26 @@ export type ButtonKind = keyof typeof appearances;
 
 export const edgeHeights = {filled: 4, outlined: 3, flat: 0, ghost: 2};
 
+function getDisabledAppearance(kind: ButtonKind): ButtonAppearance {
+  switch (kind) {
+    case 'ghost':
+      return defineGhost('textSecondary');
+    case 'ghostGold':
+    case 'ghostOnStage':
+      return defineGhost('onStageSecondary');
+    default:
+      return {
+        shape: 'flat',
+        face: 'border',
+        edge: 'border',
+        content: 'textSecondary',
+      };
+  }
+}
+
 export function getButtonAppearance(
   kind: ButtonKind,
   isDisabled: boolean,
 ): ButtonAppearance {
-  const appearance = appearances[kind];
-  if (!isDisabled) {
-    return appearance;
-  }
-  return appearance.shape === 'ghost'
-    ? defineGhost('textSecondary')
-    : {shape: 'flat', face: 'border', edge: 'border', content: 'textSecondary'};
+  return isDisabled ? getDisabledAppearance(kind) : appearances[kind];
 }

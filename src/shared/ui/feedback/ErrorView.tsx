@@ -15,7 +15,6 @@ interface ErrorViewProps extends Pick<StateViewProps, 'style' | 'children'> {
   onRetry: () => void;
   /** What failed, such as "We couldn’t load your guilds." */
   message?: string;
-  isRetrying?: boolean;
 }
 
 const illustrations: Record<FailureKind, ReactElement> = {
@@ -49,7 +48,6 @@ export function ErrorView({
   error,
   onRetry,
   message,
-  isRetrying = false,
   ...stateViewProps
 }: ErrorViewProps): ReactElement {
   const {t} = useTranslation();
@@ -61,12 +59,7 @@ export function ErrorView({
       title={failure.title}
       message={message ? `${message}\n${failure.message}` : failure.message}
       actions={
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          isLoading={isRetrying}
-          onPress={onRetry}
-        />
+        <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
       }
       {...stateViewProps}
     />

@@ -2,11 +2,10 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button} from '../controls/Button';
 import {Card} from '../layout/Card';
 import {describeFailure} from './describeFailure';
 import {ErrorView} from './ErrorView';
-import {Notice} from './Notice';
+import {RetryCard} from './RetryCard';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
@@ -37,18 +36,12 @@ export function QueryContent<Data>({
   return (
     <>
       {error && (
-        <Notice
-          tone="warning"
+        <RetryCard
           title={describeFailure(t, error).title}
-          message={t('common.staleData')}>
-          <Button
-            kind="secondary"
-            size="small"
-            label={t('common.retry')}
-            isLoading={isFetching}
-            onPress={refetch}
-          />
-        </Notice>
+          detail={t('common.staleData')}
+          isRetrying={isFetching}
+          onRetry={refetch}
+        />
       )}
       {children(data)}
     </>

@@ -6,14 +6,12 @@ import {
 } from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {defineStyles} from '../../theme';
-import {NavBar, type NavBarProps} from '../layout/NavBar';
+import type {LeadingButtonProps} from '../layout/LeadingButton';
+import {NavBar} from '../layout/NavBar';
 import {Screen} from '../layout/Screen';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
-interface FormScreenProps extends Pick<
-  NavBarProps,
-  'leading' | 'onLeadingPress'
-> {
+interface FormScreenProps extends LeadingButtonProps {
   /** The main button, pinned above the keyboard. */
   action: ReactNode;
   children: ReactNode;

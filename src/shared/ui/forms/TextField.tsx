@@ -72,7 +72,7 @@ export function TextField({
 }
 
 const useStyleSheet = defineStyles(
-  ({colors, fonts, radii, sizes, spacing, typography}) => ({
+  ({colors, fonts, isCompact, radii, sizes, spacing, typography}) => ({
     field: {minHeight: sizes.field, borderRadius: radii.button},
     singleLineField: {flexDirection: 'row', alignItems: 'center'},
     // The field draws the focus ring, so the input has no outline of its own.
@@ -90,7 +90,7 @@ const useStyleSheet = defineStyles(
       paddingRight: spacing.xs,
       alignSelf: 'stretch',
       fontFamily: fonts.displayBold,
-      fontSize: typography.subheading.fontSize,
+      fontSize: typography[isCompact ? 'body' : 'subheading'].fontSize,
     },
     multilineInput: {
       ...typography.body,

@@ -7,17 +7,15 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {defineStyles, type Gradient, maxFontScales} from '../../theme';
-import {Text} from '../content/Text';
+import {defineStyles, type Gradient} from '../../theme';
 import {LinearFill} from '../graphics/LinearFill';
+import {LeadingButton, type LeadingButtonProps} from './LeadingButton';
 
-export interface CollapsingBarProps {
-  /** An IconButton, visible at every scroll offset. */
-  button: ReactNode;
-  title: string;
-  subtitle?: string;
-  trailing?: ReactNode;
+interface CollapsingBarProps extends LeadingButtonProps {
   gradient: Gradient;
+  scrollOffset: SharedValue<number>;
+  /** The titles. */
+  children: ReactNode;
 }
 
 /** Scroll offsets. The fill is opaque before the titles appear, so no two texts overlap. */
@@ -26,13 +24,11 @@ const TITLES_FADE_RANGE = [24, 48];
 
 /** A bar pinned over a header. Its fill and titles fade in as the header scrolls away. */
 export function CollapsingBar({
-  button,
-  title,
-  subtitle,
-  trailing,
   gradient,
   scrollOffset,
-}: CollapsingBarProps & {scrollOffset: SharedValue<number>}): ReactElement {
+  children,
+  ...buttonProps
+}: CollapsingBarProps): ReactElement {
   const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
   const fillStyle = useAnimatedStyle(() => ({
@@ -51,33 +47,19 @@ export function CollapsingBar({
       Extrapolation.CLAMP,
     ),
   }));
-  const lineProps = {
-    numberOfLines: 1,
-    maxFontSizeMultiplier: maxFontScales.large,
-  };
   return (
     <View style={[styles.bar, {paddingTop: insets.top}]}>
       <Animated.View style={[StyleSheet.absoluteFill, fillStyle]}>
         <LinearFill gradient={gradient} />
       </Animated.View>
       <View style={styles.row}>
-        {button}
+        <LeadingButton {...buttonProps} isOnStage />
         {/* Screen readers get the same text from the header. */}
         <Animated.View
           aria-hidden
           testID="collapsed-titles"
-          style={[styles.content, titlesStyle]}>
-          <View style={styles.titles}>
-            <Text variant="subheading" color="onStage" {...lineProps}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="onStageSecondary" {...lineProps}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {trailing}
+          style={[styles.titles, titlesStyle]}>
+          {children}
         </Animated.View>
       </View>
     </View>
@@ -99,12 +81,6 @@ const useStyleSheet = defineStyles(({gutter, sizes, spacing}) => ({
     gap: spacing.md,
     minHeight: sizes.header,
     paddingHorizontal: gutter,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
   },
   titles: {flex: 1},
 }));

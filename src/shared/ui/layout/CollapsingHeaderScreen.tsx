@@ -1,23 +1,27 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
-import {RefreshControl, View} from 'react-native';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
+import {RefreshControl, StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createFade, defineStyles, fixedColors} from '../../theme';
+import {createFade, createGradient, defineStyles, useTheme} from '../../theme';
 import {LinearFill} from '../graphics/LinearFill';
-import {CollapsingBar, type CollapsingBarProps} from './CollapsingBar';
+import {Stage} from '../graphics/Stage';
+import {CollapsingBar} from './CollapsingBar';
+import {HeaderTitles, type HeaderTitlesProps} from './HeaderTitles';
+import type {LeadingButtonProps} from './LeadingButton';
 import {Screen} from './Screen';
 
-interface CollapsingHeaderScreenProps {
-  bar: CollapsingBarProps;
-  /** The dark color of the header's top edge, and of the area that a pull reveals. */
-  headerColor: string;
-  /** Absolute fills behind the header. */
-  backdrop: ReactNode;
-  /** The header's first row, beside the bar's button. */
-  heading: ReactNode;
+interface CollapsingHeaderScreenProps
+  extends HeaderTitlesProps, LeadingButtonProps {
+  /** A dark color that fills the header instead of the stage gradient. */
+  headerColor?: string;
+  /** Absolutely positioned art behind the header's content. */
+  backdrop?: ReactNode;
+  /** Replaces the titles while the header is expanded. */
+  heading?: ReactNode;
   header: ReactNode;
   onRefresh: () => Promise<unknown>;
   /** True for a screen without a tab bar below it. */
@@ -28,7 +32,8 @@ interface CollapsingHeaderScreenProps {
 
 /** A scrolling screen with pull to refresh, whose dark header collapses to a bar. */
 export function CollapsingHeaderScreen({
-  bar,
+  leading,
+  onLeadingPress,
   headerColor,
   backdrop,
   heading,
@@ -36,7 +41,9 @@ export function CollapsingHeaderScreen({
   onRefresh,
   hasBottomInset = false,
   children,
+  ...titleProps
 }: CollapsingHeaderScreenProps): ReactElement {
+  const {colors, gradients} = useTheme();
   const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -44,6 +51,15 @@ export function CollapsingHeaderScreen({
   const handleScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);
   });
+  // A press on the selected tab scrolls its first screen to the top.
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  const topColor = headerColor ?? colors.stageDark;
+  const barGradient = headerColor
+    ? createGradient([headerColor, headerColor])
+    : gradients.headerBar;
+  const titles = <HeaderTitles {...titleProps} />;
 
   function handleRefresh(): void {
     setIsRefreshing(true);
@@ -52,9 +68,16 @@ export function CollapsingHeaderScreen({
 
   return (
     <Screen edges={[]} hasLightStatusBar>
-      <CollapsingBar {...bar} scrollOffset={scrollOffset} />
-      <View style={[styles.overscroll, {backgroundColor: headerColor}]} />
+      <CollapsingBar
+        leading={leading}
+        onLeadingPress={onLeadingPress}
+        gradient={barGradient}
+        scrollOffset={scrollOffset}>
+        {titles}
+      </CollapsingBar>
+      <View style={[styles.overscroll, {backgroundColor: topColor}]} />
       <Animated.ScrollView
+        ref={scrollViewRef}
         testID="screen-scroll-view"
         onScroll={handleScroll}
         contentContainerStyle={[
@@ -65,7 +88,7 @@ export function CollapsingHeaderScreen({
           <RefreshControl
             refreshing={isRefreshing}
             onRefresh={handleRefresh}
-            tintColor={fixedColors.onStage}
+            tintColor={colors.onStage}
             progressViewOffset={insets.top}
             style={styles.spinner}
           />
@@ -73,14 +96,17 @@ export function CollapsingHeaderScreen({
         <View
           style={[
             styles.header,
-            {backgroundColor: headerColor, paddingTop: insets.top},
+            {backgroundColor: topColor, paddingTop: insets.top},
           ]}>
+          {!headerColor && (
+            <Stage centerY={0.55} style={StyleSheet.absoluteFill} />
+          )}
           {backdrop}
           <LinearFill
-            gradient={createFade(headerColor, [1, 0])}
+            gradient={createFade(topColor, [1, 0])}
             style={styles.topFade}
           />
-          <View style={styles.heading}>{heading}</View>
+          <View style={styles.heading}>{heading ?? titles}</View>
           {header}
         </View>
         <View style={styles.cards}>{children}</View>

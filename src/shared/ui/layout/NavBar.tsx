@@ -1,19 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {defineStyles, maxFontScales} from '../../theme';
 import {Text} from '../content/Text';
-import {IconButton} from '../controls/IconButton';
+import {LeadingButton, type LeadingButtonProps} from './LeadingButton';
 
-const leadingButtons = {
-  back: {icon: 'arrow-left', labelKey: 'common.back'},
-  close: {icon: 'close', labelKey: 'common.close'},
-  menu: {icon: 'menu', labelKey: 'common.openMenu'},
-} as const;
-
-export interface NavBarProps {
-  leading?: keyof typeof leadingButtons;
-  onLeadingPress: () => void;
+interface NavBarProps extends LeadingButtonProps {
   title?: string;
   subtitle?: string;
   /** A large title beside the button, for the first screen of a tab. */
@@ -24,17 +15,14 @@ export interface NavBarProps {
 }
 
 export function NavBar({
-  leading = 'back',
-  onLeadingPress,
   title,
   subtitle,
   hasLargeTitle = false,
   trailing,
   isOnStage = false,
+  ...buttonProps
 }: NavBarProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyleSheet();
-  const {icon, labelKey} = leadingButtons[leading];
   const lineProps = {
     numberOfLines: 1,
     maxFontSizeMultiplier: maxFontScales.large,
@@ -42,12 +30,7 @@ export function NavBar({
   } as const;
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon={icon}
-        label={t(labelKey)}
-        onPress={onLeadingPress}
-        isOnStage={isOnStage}
-      />
+      <LeadingButton {...buttonProps} isOnStage={isOnStage} />
       <View style={styles.titles}>
         {title ? (
           <Text

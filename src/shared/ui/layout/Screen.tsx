@@ -1,15 +1,9 @@
-import {NavigationContext, useIsFocused} from '@react-navigation/native';
-import {useContext, type ReactElement} from 'react';
-import {
-  StatusBar,
-  StyleSheet,
-  View,
-  type StatusBarProps,
-  type ViewProps,
-} from 'react-native';
+import type {ReactElement} from 'react';
+import {StatusBar, StyleSheet, View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme, type ColorName} from '../../theme';
 import {Stage} from '../graphics/Stage';
+import {useIsScreenFocused} from './useIsScreenFocused';
 
 interface ScreenProps extends ViewProps {
   /** The safe-area edges to pad. A tab omits "bottom": the tab bar covers it. */
@@ -18,11 +12,6 @@ interface ScreenProps extends ViewProps {
   background?: ColorName;
   /** True when the top of the screen is dark in both themes. */
   hasLightStatusBar?: boolean;
-}
-
-/** Unfocused screens stay mounted, and must not set the status bar's style. */
-function FocusedStatusBar(props: StatusBarProps): ReactElement | null {
-  return useIsFocused() ? <StatusBar {...props} /> : null;
 }
 
 export function Screen({
@@ -35,10 +24,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const {colors, isDark} = useTheme();
   const insets = useSafeAreaInsets();
-  // The launch and crash screens render outside the navigator.
-  const ScreenStatusBar = useContext(NavigationContext)
-    ? FocusedStatusBar
-    : StatusBar;
+  const isFocused = useIsScreenFocused();
+  const barStyle =
+    hasLightStatusBar || isDark ? 'light-content' : 'dark-content';
   return (
     <View
       style={[
@@ -49,11 +37,8 @@ export function Screen({
         style,
       ]}
       {...viewProps}>
-      <ScreenStatusBar
-        barStyle={
-          hasLightStatusBar || isDark ? 'light-content' : 'dark-content'
-        }
-      />
+      {/* Unfocused screens stay mounted, and must not set the status bar's style. */}
+      {isFocused && <StatusBar barStyle={barStyle} />}
       {background === 'stage' && <Stage style={StyleSheet.absoluteFill} />}
       {children}
     </View>

@@ -2,7 +2,6 @@ import {useEffect, type ReactElement} from 'react';
 import type {ViewProps} from 'react-native';
 import Animated, {
   Easing,
-  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -11,8 +10,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {motion} from '../../theme';
+import {crossFadeConfig} from './crossFadeConfig';
 
-export interface EntranceProps extends ViewProps {
+interface EntranceProps extends ViewProps {
   fromScale?: number;
   fromOffsetY?: number;
   /** Without a spring, the view eases out over `motion.durations.open`. */
@@ -37,12 +37,7 @@ export function Entrance({
 
   useEffect(() => {
     if (isMotionReduced) {
-      progress.set(
-        withTiming(1, {
-          duration: motion.durations.crossFade,
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
+      progress.set(withTiming(1, crossFadeConfig));
       return;
     }
     const animation = spring

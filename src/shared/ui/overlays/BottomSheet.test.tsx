@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {
@@ -6,7 +6,12 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import {advanceTime} from '../../../../dev/testing';
+import {
+  advanceTime,
+  createProfileTabState,
+  createTestEnvironment,
+  renderApp,
+} from '../../../../dev/testing';
 import {pressButton} from '../../../../dev/testing/interactions';
 import {renderComponent} from '../../../../dev/testing/renderComponent';
 import {Text} from '../content/Text';
@@ -121,4 +126,26 @@ it('consumes Android’s back button to dismiss itself', async () => {
 
   expect(isConsumed).toBe(true);
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+describe('when a link opens another screen', () => {
+  beforeEach(async () => {
+    const environment = createTestEnvironment();
+    await renderApp(environment, createProfileTabState());
+    await pressButton(/Start a streak/);
+    await act(async () =>
+      environment.services.links.receiveUrl('witmark://join/K7QM4X'),
+    );
+    await advanceTime(ANIMATION_TIME_MS);
+  });
+
+  it('does not cover that screen', () => {
+    expect(screen.getByLabelText('Guild code')).toBeOnTheScreen();
+  });
+
+  it('returns with its own screen', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByText('Last 6 weeks')).toBeOnTheScreen();
+  });
 });

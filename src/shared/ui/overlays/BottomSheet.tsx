@@ -5,20 +5,23 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import {useIsScreenFocused} from '../layout/useIsScreenFocused';
 import {ModalLayer} from './ModalLayer';
 import {SheetPanel, type SheetContent} from './SheetPanel';
 
-export interface BottomSheetProps extends SheetContent {
+interface BottomSheetProps extends SheetContent {
   isVisible: boolean;
   /** Called by the scrim, a downward drag and Android's back button. */
   onDismiss: () => void;
 }
 
 export function BottomSheet({
-  isVisible,
+  isVisible: isRequested,
   onDismiss,
   ...content
 }: BottomSheetProps): ReactElement | null {
+  // A sheet is drawn above every screen, so it hides while a link covers its own.
+  const isVisible = useIsScreenFocused() && isRequested;
   const [isMounted, setIsMounted] = useState(isVisible);
   const handleHidden = useCallback(() => setIsMounted(false), []);
   if (isVisible && !isMounted) {

@@ -82,7 +82,11 @@ export function SheetPanel({
             contentContainerStyle={[styles.content, styles[gutter]]}>
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isScrollable && styles.dividedFooter]}>
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
       </GestureDetector>
     </KeyboardAvoidingView>
@@ -121,6 +125,9 @@ const useStyleSheet = defineStyles(
       gap: isCompact ? spacing.sm : spacing.md,
       paddingHorizontal: formGutter,
       paddingTop: isCompact ? spacing.sm : spacing.lg,
+      borderTopWidth: 1,
+      borderTopColor: colors.transparent,
     },
+    dividedFooter: {borderTopColor: colors.border},
   }),
 );

@@ -6,7 +6,6 @@ import {
 } from 'react-native';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {
-  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -16,6 +15,7 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {motion} from '../../theme';
+import {crossFadeConfig} from '../motion/crossFadeConfig';
 
 interface SheetMotionOptions {
   isVisible: boolean;
@@ -55,14 +55,7 @@ export function useSheetMotion({
     };
     progress.set(
       isMotionReduced
-        ? withTiming(
-            target,
-            {
-              duration: motion.durations.crossFade,
-              reduceMotion: ReduceMotion.Never,
-            },
-            handleEnd,
-          )
+        ? withTiming(target, crossFadeConfig, handleEnd)
         : withSpring(target, motion.springs.sheet, handleEnd),
     );
   }, [isMotionReduced, isVisible, onHidden, progress]);

@@ -12,6 +12,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   today: 'Today',
+  tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   unrated: 'Unrated',
   level: 'Level {{level}}',
@@ -25,7 +26,7 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  staleData: 'What you see here may be out of date.',
+  staleData: 'This may be out of date.',
   linkFailed: 'We couldn’t open that link.',
   duration: {
     minutes: '{{minutes}} min',
@@ -44,7 +45,7 @@ export const common = {
     },
     offline: {
       title: 'You’re offline',
-      message: 'Connect to the internet and try again.',
+      message: 'Reconnect and try again.',
     },
     rateLimited: {
       title: 'Too many tries',

@@ -10,7 +10,7 @@ export const signIn = {
   },
   sessionExpired: {
     title: 'Please sign in again',
-    message: 'Your answers are saved on this phone.',
+    message: 'Your answers are saved on this\u00A0phone.',
   },
   accountDeleted: 'Your account is deleted',
   appleFailed: {
@@ -29,15 +29,15 @@ export const signIn = {
   },
   code: {
     title: 'Check your e-mail',
-    messageStart: 'We sent a code to ',
-    messageEnd: '.\nIt works for 10 minutes.',
+    sentTo: 'We sent a code to',
+    lifetime: 'It works for 10 minutes.',
     label: '6-digit code',
     verifying: 'Signing you in',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
     wrong: {
       title: 'That code isn’t right',
-      message: 'Use the one in your newest e-mail from us.',
+      message: 'Use the one in our newest e-mail.',
     },
     expired: {
       title: 'That code has expired',

@@ -5,7 +5,7 @@ export const streak = {
   today: {
     complete: 'Today is done',
     extend: 'One answer today keeps it',
-    start: 'One answer a day is enough',
+    start: 'It takes one answer',
   },
   calendarTitle: 'Last {{weekCount}} weeks',
   longest_one: 'Longest: {{count}} day',

@@ -7,6 +7,7 @@ import {
   renderFeed,
   setOnline,
 } from '../../../../dev/testing/feed';
+import {changeDeviceTimezone} from '../../../../dev/testing/timezone';
 
 async function answerOffline() {
   jest.setSystemTime(new Date('2027-01-04T23:59:00Z'));
@@ -54,3 +55,20 @@ it('starts an incomplete day at midnight', async () => {
     screen.getByRole('button', {name: /^5-day streak. One answer/}),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  ['queued', false],
+  ['rated', true],
+])(
+  'keeps the date of a %s answer after travel eastward',
+  async (_, isOnline) => {
+    await setOnline(await answerOffline(), isOnline);
+
+    changeDeviceTimezone('Asia/Tokyo');
+    await advanceTime(60_000);
+
+    expect(
+      screen.getByRole('button', {name: /^5-day streak. One answer/}),
+    ).toBeOnTheScreen();
+  },
+);
