@@ -24,7 +24,7 @@ const CORRECT_INDEX = 1;
 const historyQuestions: SampleQuestion[] = [
   {...sampleCard, explanation: sampleResult.explanation},
   {
-    topic: 'Ancient Egypt',
+    topic: 'Ancient World',
     artKey: 'ancient-world',
     stem: 'Which pharaoh moved Egypt’s capital to Amarna?',
     options: ['Ramesses II', 'Akhenaten', 'Thutmose III', 'Khufu'],
@@ -39,6 +39,37 @@ const historyQuestions: SampleQuestion[] = [
     explanation:
       'Mehmed II took the city in 1453, which ended the Byzantine Empire.',
   },
+  {
+    topic: 'Age of Revolutions',
+    artKey: 'age-of-revolutions',
+    stem: 'Which country declared independence from France in 1804?',
+    options: ['Cuba', 'Haiti', 'Senegal', 'Algeria'],
+    explanation:
+      'Haiti’s independence followed a revolt of enslaved people that began in 1791.',
+  },
+  {
+    topic: 'Early Modern World',
+    artKey: 'early-modern-world',
+    stem: 'Who founded the Mughal Empire?',
+    options: ['Akbar', 'Babur', 'Timur', 'Shah Jahan'],
+    explanation: 'Babur founded it after his victory at Panipat in 1526.',
+  },
+  {
+    topic: 'Twentieth Century',
+    artKey: 'twentieth-century',
+    stem: 'Which city was supplied by air during a blockade in 1948?',
+    options: ['Vienna', 'Berlin', 'Prague', 'Warsaw'],
+    explanation:
+      'Allied aircraft supplied West Berlin after the Soviet Union closed its land routes.',
+  },
+  {
+    topic: 'Middle Ages',
+    artKey: 'middle-ages',
+    stem: 'Which empire did Mansa Musa rule?',
+    options: ['Songhai', 'Mali', 'Ghana', 'Aksum'],
+    explanation:
+      'He ruled Mali, whose wealth became famous through his pilgrimage of 1324.',
+  },
 ];
 
 export const longestQuestion: SampleQuestion = {
@@ -46,22 +77,28 @@ export const longestQuestion: SampleQuestion = {
   explanation: longestResult.explanation,
 };
 
-/** A deterministic curve from the initial rating to `finalRating`, with waves on the way. */
-function getSampleRating(
-  attemptNumber: number,
-  answered: number,
-  finalRating: number,
-): number {
-  const ratio = attemptNumber / answered;
-  const remainingCount = answered - attemptNumber;
-  const wave = -90 * Math.sin(2 * Math.PI * ratio);
-  const jitter =
-    attemptNumber === 0
-      ? 0
-      : -22 * Math.sin(1.9 * remainingCount) * Math.cos(0.3 * remainingCount);
-  return Math.round(
-    INITIAL_RATING + ratio * (finalRating - INITIAL_RATING) + wave + jitter,
-  );
+function isReview(attemptNumber: number): boolean {
+  return attemptNumber % 4 === 0;
+}
+
+/** The rating by attempt number. It steps back from `finalRating` along a sine curve. */
+function listSampleRatings(finalRating: number, answered: number): number[] {
+  const ratings = [finalRating];
+  for (let attemptNumber = answered; attemptNumber > 1; attemptNumber--) {
+    const ratio = (attemptNumber - 1) / answered;
+    const curveRating =
+      INITIAL_RATING +
+      ratio * (finalRating - INITIAL_RATING) -
+      55 * Math.sin(2 * Math.PI * ratio);
+    const magnitude = (isReview(attemptNumber) ? 5 : 13) + (attemptNumber % 5);
+    const ratingAfter = ratings[0]!;
+    ratings.unshift(
+      ratingAfter > curveRating
+        ? ratingAfter - magnitude
+        : ratingAfter + magnitude,
+    );
+  }
+  return [INITIAL_RATING, ...ratings];
 }
 
 export function createSampleHistory(
@@ -69,8 +106,10 @@ export function createSampleHistory(
   answered: number,
   questions = historyQuestions,
 ): RatingHistory {
+  const ratings = listSampleRatings(finalRating, answered);
+
   function createPoint(attemptNumber: number): RatingPoint {
-    const rating = getSampleRating(attemptNumber, answered, finalRating);
+    const rating = ratings[attemptNumber]!;
     const reviewGain =
       Math.min(2 * (answered - 1), 300) * (attemptNumber / answered) ** 2;
     const daysAgo = Math.floor(
@@ -94,7 +133,7 @@ export function createSampleHistory(
       chosenIndex: delta > 0 ? CORRECT_INDEX : 0,
       correctIndex: CORRECT_INDEX,
       correct: delta > 0,
-      isReview: index % 4 === 3,
+      isReview: isReview(point.attemptNumber),
       delta,
       ratingAfter: point.rating,
       answeredAt: point.at,

@@ -40,12 +40,10 @@ const sampleStats: Partial<Record<Category, [number, number]>> = {
   general_knowledge: [1362, 32],
 };
 
-export function createSampleRatings(
-  overrides: typeof sampleStats = {},
-): CategoryRating[] {
+/** A category that `stats` omits is unrated. */
+export function createRatings(stats: typeof sampleStats): CategoryRating[] {
   return categories.map(category => {
-    const [rating, answered] = overrides[category] ??
-      sampleStats[category] ?? [null, 0];
+    const [rating, answered] = stats[category] ?? [null, 0];
     return {
       category,
       rating,
@@ -56,6 +54,25 @@ export function createSampleRatings(
       isProvisional: answered > 0 && answered < 20,
     };
   });
+}
+
+export function createSampleRatings(
+  overrides: typeof sampleStats = {},
+): CategoryRating[] {
+  return createRatings({...sampleStats, ...overrides});
+}
+
+/** A streak of `dayCount` days up to today, with no earlier answers. */
+export function createUnbrokenStreak(dayCount: number): Streak {
+  return {
+    currentDays: dayCount,
+    longestDays: dayCount,
+    today: toLocalDate(dayjs()),
+    isTodayComplete: true,
+    completedDates: Array.from({length: dayCount}, (_, index) =>
+      toLocalDate(dayjs().subtract(dayCount - 1 - index, 'day')),
+    ),
+  };
 }
 
 /** 12 days up to today, or 11 up to yesterday, after an earlier streak of 20. */

@@ -176,6 +176,19 @@ export const scenarios: Scenario[] = [
               <TierBadge key={tier} tier={tier} />
             ))}
           </ShowcaseRow>
+          <ShowcaseRow>
+            <Button
+              label="Show all"
+              kind="ghostOnStage"
+              onPress={ignoreEvent}
+            />
+            <Button
+              label="Restore"
+              kind="ghostOnStage"
+              isDisabled
+              onPress={ignoreEvent}
+            />
+          </ShowcaseRow>
         </Showcase>
       </Screen>
     ),

@@ -67,6 +67,12 @@ export const scenarios: Scenario[] = [
     ...enterAddress('maya@example'),
     sendCode,
   ]),
+  defineSignInScenario('email-offline', [
+    ...enterSampleAddress,
+    goOffline,
+    sendCode,
+  ]),
+  defineSignInScenario('code', [...enterSampleAddress, sendCode]),
   defineSignInScenario('code-resent-longest', [
     ...enterAddress(LONG_ADDRESS),
     sendCode,

@@ -1,4 +1,9 @@
-import {createSampleRatings, createSampleStreak} from '../../samples/ratings';
+import {
+  createRatings,
+  createSampleRatings,
+  createSampleStreak,
+  createUnbrokenStreak,
+} from '../../samples/ratings';
 import {createProfileTabState} from '../../testing/navigationStates';
 import {type AppScenario, goOffline, type Scenario} from '../scenario';
 import {answerSteps} from './profile/answerSteps';
@@ -14,19 +19,29 @@ const longest: Omit<AppScenario, 'name'> = {
   },
   setUp: ({account}) => {
     account.ratings.categoryRatings = createSampleRatings({
-      physical_sciences: [2480, 5000],
+      physical_sciences: [2480, 10870],
       psychology_and_social_sciences: [2214, 1240],
     });
-    account.ratings.streak = {
-      ...createSampleStreak(false),
-      currentDays: 365,
-      longestDays: 365,
-    };
+    account.ratings.streak = createUnbrokenStreak(365);
   },
 };
 
 const sampleScenarios: AppScenario[] = [
   {name: 'profile/usual'},
+  {
+    name: 'profile/first-day',
+    user: {level: 1, answered: 6, answersToNextLevel: 19},
+    setUp: ({account}) => {
+      account.ratings.categoryRatings = createRatings({
+        life_sciences: [1221, 1],
+        physical_sciences: [1182, 1],
+        history: [1239, 2],
+        literature: [1178, 1],
+        gaming: [1218, 1],
+      });
+      account.ratings.streak = createUnbrokenStreak(1);
+    },
+  },
   {name: 'profile/scrolled', steps: [{action: 'scrollToEnd'}]},
   {name: 'profile/streak', steps: [{action: 'press', name: 'streak'}]},
   {
