@@ -43,7 +43,14 @@ const longest = showHistory('psychology_and_social_sciences', 2314, 5000, [
 
 const sampleScenarios: AppScenario[] = [
   {...usual, name: 'category/usual'},
-  {...usual, name: 'category/answers', steps: [{action: 'scrollToEnd'}]},
+  {
+    ...usual,
+    name: 'category/answers',
+    steps: [
+      {action: 'waitForText', text: 'Last 20 answers'},
+      {action: 'scrollToEnd'},
+    ],
+  },
   {
     ...usual,
     name: 'category/explanation',

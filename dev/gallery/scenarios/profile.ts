@@ -42,7 +42,13 @@ const sampleScenarios: AppScenario[] = [
       account.ratings.streak = createUnbrokenStreak(1);
     },
   },
-  {name: 'profile/scrolled', steps: [{action: 'scrollToEnd'}]},
+  {
+    name: 'profile/scrolled',
+    steps: [
+      {action: 'waitForText', text: '12-day streak'},
+      {action: 'scrollToEnd'},
+    ],
+  },
   {name: 'profile/streak', steps: [{action: 'press', name: 'streak'}]},
   {
     name: 'profile/streak-today-open',

@@ -26,7 +26,14 @@ function stubReport(report: ProgressReport): AppScenario['setUp'] {
 const sampleScenarios: AppScenario[] = [
   {name: 'progress/start', steps: []},
   {name: 'progress/improved'},
-  {name: 'progress/topics', steps: [pickDate, {action: 'scrollToEnd'}]},
+  {
+    name: 'progress/topics',
+    steps: [
+      pickDate,
+      {action: 'waitForText', text: 'Anatomy'},
+      {action: 'scrollToEnd'},
+    ],
+  },
   {name: 'progress/no-clear-change', setUp: stubReport(unchangedReport)},
   {name: 'progress/dropped', setUp: stubReport(droppedReport)},
   {name: 'progress/short-after', setUp: stubReport(createEarlyReport(22, 6))},
@@ -69,7 +76,11 @@ const sampleScenarios: AppScenario[] = [
   {
     name: 'progress/topics-error',
     setUp: ({api}) => api.refuseRoute(TOPICS_ROUTE, 'internal_error'),
-    steps: [pickDate, {action: 'scrollToEnd'}],
+    steps: [
+      pickDate,
+      {action: 'waitForText', text: 'Retry'},
+      {action: 'scrollToEnd'},
+    ],
   },
   {name: 'progress/offline', steps: [goOffline, pickDate]},
 ];

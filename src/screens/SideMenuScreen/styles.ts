@@ -13,16 +13,19 @@ export const useStyleSheet = defineStyles(
     },
     tiles: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       gap: spacing.sm,
       marginTop: gutter - spacing.xs,
     },
     tile: {
-      flex: 1,
+      flexGrow: 1,
+      flexBasis: 0,
       alignItems: 'center',
       paddingVertical: gutter - spacing.xs,
       borderRadius: radii.button,
       backgroundColor: colors.background,
     },
+    fullWidthTile: {flexBasis: '100%'},
     tileRating: {marginTop: isCompact ? spacing.xs : spacing.sm},
     footer: {
       flexDirection: 'row',

@@ -83,7 +83,7 @@ const useStyleSheet = defineStyles(({colors, isCompact, radii, spacing}) => ({
     flexBasis: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: isCompact ? 46 : 50,
+    minHeight: isCompact ? 48 : 50,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,

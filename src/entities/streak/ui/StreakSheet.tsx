@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Streak} from '../../../shared/api';
-import {defineStyles, useIsCompact} from '../../../shared/theme';
+import {defineStyles, maxFontScales, useIsCompact} from '../../../shared/theme';
 import {BottomSheet, Button, SectionHeader, Text} from '../../../shared/ui';
 import {listCalendarWeeks} from '../model/calendar';
 import {describeStreakLength, describeToday} from '../model/describeStreak';
@@ -68,6 +68,7 @@ export function StreakSheet({
               variant="caption"
               color="textSecondary"
               align="center"
+              maxFontSizeMultiplier={maxFontScales.large}
               style={styles.column}>
               {dayjs(date).format('dd')}
             </Text>

@@ -4,7 +4,12 @@ import {StyleSheet, View} from 'react-native';
 
 import type {PastAttempt} from '../../../shared/api';
 import {formatDelta, joinSentences} from '../../../shared/format';
-import {sizes, spacing} from '../../../shared/theme';
+import {
+  maxFontScales,
+  sizes,
+  spacing,
+  useHasLargeText,
+} from '../../../shared/theme';
 import {IconTile, Text, Touchable} from '../../../shared/ui';
 import {useAttemptDetail} from '../hooks/useAttemptDetail';
 
@@ -15,6 +20,7 @@ interface AttemptRowProps {
 
 export function AttemptRow({attempt, onPress}: AttemptRowProps): ReactElement {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
   const detail = useAttemptDetail(attempt);
   const tone = attempt.correct ? 'success' : 'danger';
   const outcome = t(
@@ -27,11 +33,13 @@ export function AttemptRow({attempt, onPress}: AttemptRowProps): ReactElement {
       accessibilityHint={t('profile.attempts.hint')}
       onPress={onPress}
       style={styles.row}>
-      <IconTile
-        icon={attempt.correct ? 'check-bold' : 'close-thick'}
-        tone={tone}
-        size={32}
-      />
+      {!hasLargeText && (
+        <IconTile
+          icon={attempt.correct ? 'check-bold' : 'close-thick'}
+          tone={tone}
+          size={32}
+        />
+      )}
       <View style={styles.texts}>
         <Text variant="label" font="semiBold" numberOfLines={3}>
           {attempt.stem}
@@ -40,7 +48,11 @@ export function AttemptRow({attempt, onPress}: AttemptRowProps): ReactElement {
           {detail}
         </Text>
       </View>
-      <Text variant="subheading" color={tone} isTabular>
+      <Text
+        variant="subheading"
+        color={tone}
+        isTabular
+        maxFontSizeMultiplier={maxFontScales.large}>
         {delta}
       </Text>
     </Touchable>

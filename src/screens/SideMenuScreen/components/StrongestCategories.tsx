@@ -9,7 +9,7 @@ import {
   rankCategories,
   useRatingsQuery,
 } from '../../../entities/rating';
-import {maxFontScales} from '../../../shared/theme';
+import {maxFontScales, useHasLargeText} from '../../../shared/theme';
 import {Text} from '../../../shared/ui';
 import {useStyleSheet} from '../styles';
 
@@ -18,6 +18,7 @@ const TILE_COUNT = 3;
 export function StrongestCategories(): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyleSheet();
+  const hasLargeText = useHasLargeText();
   const {data: ratings} = useRatingsQuery();
   if (!ratings) {
     return null;
@@ -39,7 +40,7 @@ export function StrongestCategories(): ReactElement | null {
             key={entry.category}
             accessible
             aria-label={describeCategoryRating(t, entry)}
-            style={styles.tile}>
+            style={[styles.tile, hasLargeText && styles.fullWidthTile]}>
             <CategoryTile category={entry.category} size={36} />
             <Text
               variant="subheading"

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
-import {defineStyles, useTheme} from '../../theme';
+import {defineStyles, useHasLargeText, useTheme} from '../../theme';
 import {Icon, type IconName} from '../content/Icon';
 import {Text} from '../content/Text';
 import {LinearFill} from '../graphics/LinearFill';
@@ -34,6 +34,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const {colors, gradients, radii, sizes, isCompact} = useTheme();
   const styles = useStyleSheet();
+  const hasLargeText = useHasLargeText();
   const {shape, face, edge, content} = getButtonAppearance(kind, isDisabled);
   const isSmall = size === 'small' || shape === 'ghost';
   const totalHeight = isSmall
@@ -59,7 +60,9 @@ export function Button({
       ]}>
       {face === 'gold' && <LinearFill gradient={gradients.gold} />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isLoading && <Icon name={icon} size={22} color={content} />}
+      {icon && !isLoading && !hasLargeText && (
+        <Icon name={icon} size={22} color={content} />
+      )}
       <Text
         variant={isSmall || isCompact ? 'strong' : 'button'}
         color={content}
