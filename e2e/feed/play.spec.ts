@@ -172,6 +172,26 @@ test("yesterday's offline answers leave today's allowance intact", async ({
   expect((await player.api.GET('/me')).data).toMatchObject({answered: 1});
 });
 
+test('an answer from a time zone that the server does not know is rated', async ({
+  page,
+  phone,
+  feed,
+}) => {
+  await page.addInitScript(() => {
+    const options = new Intl.DateTimeFormat().resolvedOptions();
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => ({
+      ...options,
+      timeZone: 'Mars/Olympus',
+    });
+  });
+  await phone.launch();
+  await feed.dismissCoaching();
+
+  await feed.answerCard();
+
+  await expect(feed.result).toBeVisible();
+});
+
 test('one answer starts a streak on the feed', async ({page, phone, feed}) => {
   await phone.launch();
   await feed.dismissCoaching();

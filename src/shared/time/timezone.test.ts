@@ -1,5 +1,6 @@
 import {changeDeviceTimezone} from '../../../dev/testing/timezone';
-import {getDeviceTimezone} from './timezone';
+import {ApiError} from '../api';
+import {getDeviceTimezone, sendWithTimezone} from './timezone';
 
 test.each([
   ['Asia/Kolkata', 'Asia/Kolkata', 'Asia/Kolkata'],
@@ -18,3 +19,21 @@ test.each([
     expect(getDeviceTimezone()).toBe(expected);
   },
 );
+
+test('a request with a refused zone name is sent again with an offset', async () => {
+  changeDeviceTimezone('America/Bogota');
+  const sendRequest = jest
+    .fn()
+    .mockRejectedValueOnce(new ApiError('invalid_request', 'unknown timezone'));
+
+  await sendWithTimezone(sendRequest);
+
+  expect(sendRequest.mock.calls).toEqual([['America/Bogota'], ['Etc/GMT+5']]);
+});
+
+test('a request that fails for another reason is not sent again', async () => {
+  const error = new ApiError('timeout', 'no response');
+  const sendRequest = jest.fn().mockRejectedValueOnce(error);
+
+  await expect(sendWithTimezone(sendRequest)).rejects.toBe(error);
+});

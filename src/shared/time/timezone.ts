@@ -1,3 +1,4 @@
+import {getErrorCode} from '../api';
 import {getUtcOffsetMs} from './wallClock';
 
 const MS_PER_HOUR = 3_600_000;
@@ -17,4 +18,22 @@ export function getDeviceTimezone(): string {
   return NON_IANA_NAME_PATTERN.test(timeZone)
     ? getFixedOffsetTimezone()
     : timeZone;
+}
+
+/**
+ * Sends a request that names a time zone. The device's zone database may have a
+ * name that the server's lacks, so an invalid request is sent again with an offset.
+ */
+export async function sendWithTimezone<Result>(
+  sendRequest: (timezone: string) => Promise<Result>,
+  timezone = getDeviceTimezone(),
+): Promise<Result> {
+  try {
+    return await sendRequest(timezone);
+  } catch (error) {
+    if (getErrorCode(error) === 'invalid_request') {
+      return sendRequest(getFixedOffsetTimezone());
+    }
+    throw error;
+  }
 }

@@ -5,6 +5,7 @@ import {
   type OpenResult,
   readData,
 } from '../../../shared/api';
+import {sendWithTimezone} from '../../../shared/time';
 import type {
   AttemptEntry,
   GradeEntry,
@@ -43,35 +44,37 @@ export async function sendEntry(
   }
 }
 
-function sendOpen(
-  api: ApiClient,
-  {card, openedAt, timezone}: OpenEntry,
-): Promise<OpenResult> {
-  return readData(
-    api.POST('/questions/{questionId}/open', {
-      params: {path: {questionId: card.questionId}},
-      body: {openedAt, timezone},
-    }),
+function sendOpen(api: ApiClient, entry: OpenEntry): Promise<OpenResult> {
+  const {card, openedAt} = entry;
+  const response = sendWithTimezone(
+    timezone =>
+      api.POST('/questions/{questionId}/open', {
+        params: {path: {questionId: card.questionId}},
+        body: {openedAt, timezone},
+      }),
+    entry.timezone,
   );
+  return readData(response);
 }
 
 function sendAttempt(
   api: ApiClient,
-  {card, clientId, chosenIndex, answeredAt, timezone}: AttemptEntry,
+  entry: AttemptEntry,
 ): Promise<AttemptResult> {
-  return readData(
-    api.POST('/attempts', {
-      body: {
-        questionId: card.questionId,
-        expectedReps: card.reps,
-        revision: card.revision,
-        clientId,
-        chosenIndex,
-        answeredAt,
-        timezone,
-      },
-    }),
+  const {card, clientId, chosenIndex, answeredAt} = entry;
+  const body = {
+    questionId: card.questionId,
+    expectedReps: card.reps,
+    revision: card.revision,
+    clientId,
+    chosenIndex,
+    answeredAt,
+  };
+  const response = sendWithTimezone(
+    timezone => api.POST('/attempts', {body: {...body, timezone}}),
+    entry.timezone,
   );
+  return readData(response);
 }
 
 async function sendGrade(

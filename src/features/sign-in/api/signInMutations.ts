@@ -2,7 +2,7 @@ import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useStartSession} from '../../../entities/session';
 import {readData, useApi} from '../../../shared/api';
 import type {AppleSignIn} from '../../../shared/services';
-import {getDeviceTimezone} from '../../../shared/time';
+import {sendWithTimezone} from '../../../shared/time';
 
 /** The mutation's variable is the e-mail address. */
 export function useSendEmailCode(): UseMutationResult<unknown, Error, string> {
@@ -21,10 +21,10 @@ export function useVerifyEmailCode(
   const startSession = useStartSession();
   return useMutation({
     mutationFn: async (code: string) => {
-      const body = {email, code, timezone: getDeviceTimezone()};
-      await startSession(
-        await readData(api.POST('/auth/email/verify', {body})),
+      const response = sendWithTimezone(timezone =>
+        api.POST('/auth/email/verify', {body: {email, code, timezone}}),
       );
+      await startSession(await readData(response));
     },
   });
 }
@@ -41,8 +41,10 @@ export function useSignInWithApple(): UseMutationResult<
     mutationFn: async (appleSignIn: AppleSignIn) => {
       const credential = await appleSignIn.requestCredential();
       if (credential) {
-        const body = {...credential, timezone: getDeviceTimezone()};
-        await startSession(await readData(api.POST('/auth/apple', {body})));
+        const response = sendWithTimezone(timezone =>
+          api.POST('/auth/apple', {body: {...credential, timezone}}),
+        );
+        await startSession(await readData(response));
       }
     },
   });
