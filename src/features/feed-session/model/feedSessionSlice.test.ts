@@ -136,6 +136,21 @@ it('replaces only the cards ahead when a new chain arrives', () => {
   ]);
 });
 
+it('removes a revealed card from the history when its review arrives', () => {
+  const {dispatch, getState} = createLoadedStore();
+  const review = {...cards[0]!, isReview: true, reps: 1};
+  dispatch(rateCard(cards[0]!));
+  dispatch(pageTurned(1));
+  dispatch(feedOutdated());
+
+  dispatch(receivePage({cards: [review]}));
+
+  expect(getState().feedSession.items.map(({card}) => card)).toEqual([
+    cards[1],
+    review,
+  ]);
+});
+
 it('starts a new chain when a later page reports more due reviews', () => {
   const {dispatch, getState} = createLoadedStore();
 

@@ -1,5 +1,5 @@
 import type {FeedCard} from '../../../shared/api';
-import {findItem, isSameCard, listCardsToSave} from './items';
+import {findItem, isEarlierCard, listCardsToSave} from './items';
 import type {FeedItem, FeedSession} from './types';
 
 // These functions change a reducer's draft of the session.
@@ -8,7 +8,11 @@ import type {FeedItem, FeedSession} from './types';
 export function appendCards(session: FeedSession, cards: FeedCard[]): void {
   for (const card of cards) {
     session.savedCards = session.savedCards.filter(
-      savedCard => !isSameCard(savedCard, card),
+      ({questionId}) => questionId !== card.questionId,
+    );
+    // An earlier card would reveal the answer, and its grades would reschedule the review.
+    session.items = session.items.filter(
+      item => !isEarlierCard(item.card, card),
     );
     if (!findItem(session, card)) {
       const id = session.nextItemId++;

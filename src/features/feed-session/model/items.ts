@@ -6,8 +6,12 @@ import type {Counters, FeedItem, FeedSession} from './types';
 export const SAVED_CARD_LIMIT = 5;
 
 /** A question returns for review with a higher `reps`, as another card. */
-export function isSameCard(card: FeedCard, other: FeedCard): boolean {
+function isSameCard(card: FeedCard, other: FeedCard): boolean {
   return card.questionId === other.questionId && card.reps === other.reps;
+}
+
+export function isEarlierCard(card: FeedCard, other: FeedCard): boolean {
+  return card.questionId === other.questionId && card.reps < other.reps;
 }
 
 /** True if opening the card uses one of the day's new questions. */
