@@ -16,6 +16,7 @@ import {
   restartApp,
   setOnline,
   swipeDown,
+  swipeUp,
 } from '../../../dev/testing/feed';
 
 const FIRST_RESULT = '+14 Life Sciences, now 1,214';
@@ -132,8 +133,18 @@ describe('saved cards', () => {
 
     await playCards(5);
 
-    expect(screen.getByText(/No saved cards are left/)).toBeOnTheScreen();
+    expect(screen.getByText(/No more saved cards/)).toBeOnTheScreen();
     expect(screen.getByText('5 answers saved for rating')).toBeOnTheScreen();
+  });
+
+  it('are offered again at the end if they were skipped', async () => {
+    await renderOfflineFeed();
+    await swipeUp();
+    await playCards(4);
+
+    await pressControl('Play the cards you skipped');
+
+    expect(queryClosedCard(1)).toBeOnTheScreen();
   });
 
   it('refill after a sync', async () => {

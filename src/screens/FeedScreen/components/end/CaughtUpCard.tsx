@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {formatDuration, useFormatTime} from '../../../../shared/format';
-import {defineStyles, useIsCompact} from '../../../../shared/theme';
+import {
+  defineStyles,
+  maxFontScales,
+  useIsCompact,
+} from '../../../../shared/theme';
 import {useCurrentMinute} from '../../../../shared/time';
 import {Button, Text} from '../../../../shared/ui';
 import {SceneCard} from './SceneCard';
@@ -47,13 +51,18 @@ function Figure({label, value}: {label: string; value: string}): ReactElement {
   const isCompact = useIsCompact();
   return (
     <View accessible style={useStyleSheet().figure}>
-      <Text variant="caption" color="onStageSecondary" align="center">
+      <Text
+        variant="caption"
+        color="onStageSecondary"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.large}>
         {label}
       </Text>
       <Text
         variant={isCompact ? 'subheading' : 'heading'}
         color="onStage"
-        align="center">
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.large}>
         {value}
       </Text>
     </View>

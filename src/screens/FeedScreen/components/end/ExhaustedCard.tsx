@@ -1,15 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 
-import {
-  filterChanged,
-  selectPlayableCardCount,
-  useFeedSelector,
-} from '../../../../features/feed-session';
 import type {Category} from '../../../../shared/api';
-import {Button} from '../../../../shared/ui';
-import {AllSubjectsButton} from './AllSubjectsButton';
+import {NextStepButtons} from './NextStepButtons';
 import {SceneCard} from './SceneCard';
 
 /** No question is left in the bank, or in `category`. Membership would not add any. */
@@ -19,10 +12,6 @@ export function ExhaustedCard({
   category: Category | undefined;
 }): ReactElement {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const hasSkippedCards = useFeedSelector(
-    state => selectPlayableCardCount(state) > 0,
-  );
   const message = category
     ? t('feed.exhausted.subjectMessage', {subject: t(`categories.${category}`)})
     : t('feed.exhausted.message');
@@ -31,14 +20,7 @@ export function ExhaustedCard({
       scene="bankExhausted"
       title={t('feed.exhausted.title')}
       message={message}>
-      {category && <AllSubjectsButton />}
-      {hasSkippedCards && (
-        <Button
-          kind={category ? 'ghostOnStage' : 'white'}
-          label={t('feed.exhausted.playSkipped')}
-          onPress={() => dispatch(filterChanged({category}))}
-        />
-      )}
+      <NextStepButtons category={category} />
     </SceneCard>
   );
 }

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {usePendingAnswerCount} from '../../../../entities/answer-queue';
 import type {Category} from '../../../../shared/api';
 import {Pill} from '../../../../shared/ui';
-import {AllSubjectsButton} from './AllSubjectsButton';
+import {NextStepButtons} from './NextStepButtons';
 import {SceneCard} from './SceneCard';
 
 export function OfflineCard({
@@ -34,7 +34,7 @@ export function OfflineCard({
           style={styles.pill}
         />
       )}
-      {category && <AllSubjectsButton />}
+      <NextStepButtons category={category} />
     </SceneCard>
   );
 }

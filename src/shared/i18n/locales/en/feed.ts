@@ -58,8 +58,8 @@ export const feed = {
       'That’s every question we have for now. Reviews return when they’re due.',
     subjectMessage:
       'That’s every {{subject}} question for now. Reviews return when they’re due.',
-    playSkipped: 'Play the cards you skipped',
   },
+  playSkipped: 'Play the cards you skipped',
   loadFailed: 'We couldn’t load your challenges.',
   answersSaved: 'Your answers are saved',
   promotion: {

@@ -1,9 +1,9 @@
 export const offline = {
   noCards: {
     title: 'You’re offline',
-    message: 'No saved cards are left. More arrive as soon as you reconnect.',
+    message: 'No more saved cards. New ones arrive as soon as you reconnect.',
     subjectMessage:
-      'No saved {{subject}} cards are left. More arrive as soon as you reconnect.',
+      'No more saved {{subject}} cards. New ones arrive as soon as you reconnect.',
     pendingAnswers_one: '{{count}} answer saved for rating',
     pendingAnswers_other: '{{count}} answers saved for rating',
   },
