@@ -14,7 +14,7 @@ export class Feed {
     this.card = page
       .getByTestId('feed-page')
       .and(page.locator(':not([aria-hidden="true"])'));
-    this.result = this.card.getByLabel(/^[+−]?\d+ .+, now [\d,]+$/);
+    this.result = this.card.getByLabel(/^[+−]?\d+ .+, now\s[\d,]+$/);
   }
 
   async dismissCoaching(): Promise<void> {

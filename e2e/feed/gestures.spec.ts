@@ -68,6 +68,23 @@ test('a third tap locks no answer', async ({
   expect(rows).toEqual([{chosen_index: 3}]);
 });
 
+test('two sideways swipes do not open a card', async ({page, phone, feed}) => {
+  await phone.launch();
+  await feed.dismissCoaching();
+
+  for (let count = 0; count < 2; count++) {
+    await drag(page, {
+      from: {x: 300, y: 400},
+      direction: 'left',
+      distance: 160,
+      durationMs: 64,
+    });
+  }
+  await feed.swipeCard('up');
+
+  await expect(page.getByText('New left today: 10')).toBeVisible();
+});
+
 test.describe('on a small screen', () => {
   test.use({viewport: {width: 320, height: 568}});
 

@@ -10,8 +10,9 @@ import {
 } from './feed/setUp';
 
 const waitForCard: Step = {action: 'waitForText', text: 'Double-tap to'};
+const waitForOptions: Step = {action: 'waitForText', text: /^A$/};
 const swipeUp: Step = {action: 'swipe', direction: 'up'};
-const openCard: Step[] = [waitForCard, {action: 'doubleTap'}];
+const openCard: Step[] = [waitForCard, {action: 'doubleTap'}, waitForOptions];
 
 function answerCard(option: string): Step[] {
   return [...openCard, {action: 'press', name: option}];
@@ -63,6 +64,11 @@ const feedScenarios: AppScenario[] = [
     name: 'offline-no-cards',
     setUp: ({account}) => account.play.questions.splice(1),
     steps: [waitForCard, goOffline, ...answerCard('Actium'), swipeUp],
+  },
+  {
+    name: 'offline-skipped-card',
+    setUp: ({account}) => account.play.questions.splice(2),
+    steps: [waitForCard, goOffline, ...answerCard('Actium'), swipeUp, swipeUp],
   },
   {
     name: 'refused',

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {
   ClosedCard,
   OpenedCard,
+  RatingPanel,
   type AnswerState,
 } from '../../../src/entities/question';
 import type {FeedCard} from '../../../src/shared/api';
@@ -18,7 +19,7 @@ import {
 import type {Scenario} from '../scenario';
 import {ignoreEvent} from './kit/ignoreEvent';
 
-/** Leaves the space that the feed's header and tab bar take. */
+/** Leaves the space that the feed's header, footer and tab bar take. */
 function CardSlot({children}: PropsWithChildren): ReactElement {
   return <View style={useSlotStyles().slot}>{children}</View>;
 }
@@ -27,7 +28,7 @@ const useSlotStyles = defineStyles(({gutter, isCompact}) => ({
   slot: {
     flex: 1,
     paddingHorizontal: gutter,
-    paddingVertical: isCompact ? 68 : 108,
+    paddingVertical: isCompact ? 86 : 117,
   },
 }));
 
@@ -36,13 +37,14 @@ function defineClosedScenario(
   changes: Partial<FeedCard>,
   rating: number | null = 1248,
 ): Scenario {
+  const card = {...sampleCard, ...changes};
   return {
     name: `closed-card/${name}`,
     render: () => (
       <CardSlot>
         <ClosedCard
-          card={{...sampleCard, ...changes}}
-          rating={rating}
+          card={card}
+          ratingPanel={<RatingPanel tier={card.tier} rating={rating} />}
           now="2027-01-09"
           isActive
         />
@@ -88,6 +90,13 @@ function defineOpenedScenario(
 
 const review = {isReview: true, lastReview: '2027-01-01'};
 
+/** The longest titles, above a short question. */
+const longTitleCard = {
+  ...longestCard,
+  stem: 'What changed how people recalled a filmed crash?',
+  options: ['Attention', 'Wording', 'Order', 'Setting'],
+};
+
 export const scenarios: Scenario[] = [
   defineClosedScenario(
     'easy',
@@ -121,11 +130,10 @@ export const scenarios: Scenario[] = [
   }),
   defineClosedScenario('longest', {...longestCard, ...review}),
   defineOpenedScenario('open', sampleCard, {status: 'open'}),
-  defineOpenedScenario(
-    'locked',
-    {...longestCard, stem: sampleCard.stem, options: sampleCard.options},
-    {status: 'locked', chosenIndex: 1},
-  ),
+  defineOpenedScenario('locked', longTitleCard, {
+    status: 'locked',
+    chosenIndex: 1,
+  }),
   defineOpenedScenario(
     'correct',
     sampleCard,
@@ -144,24 +152,21 @@ export const scenarios: Scenario[] = [
     isOffline: true,
     savedCardCount: 4,
   }),
-  defineOpenedScenario('refused', sampleCard, {
+  defineOpenedScenario('open-refused', sampleCard, {
     status: 'refused',
-    chosenIndex: 0,
-    title: 'Answered on another device',
-    reason: 'Your first answer is the one that counts.',
+    chosenIndex: null,
+    title: 'Card not available',
+    reason: 'Your new questions for that day were already used.',
   }),
   defineOpenedScenario(
     'long-stem',
-    {...longestCard, options: ['Attention', 'Wording', 'Order', 'Setting']},
+    {...longTitleCard, stem: longestCard.stem},
     {status: 'open'},
   ),
   defineOpenedScenario(
     'long-explanation',
-    sampleCard,
-    createRevealedAnswer(
-      {...sampleResult, explanation: longestResult.explanation},
-      1,
-    ),
+    longTitleCard,
+    createRevealedAnswer(longestResult, 1),
   ),
   defineOpenedScenario('longest-open', longestCard, {status: 'open'}),
   defineOpenedScenario(

@@ -5,5 +5,6 @@ export {TopicArt} from './ui/art/TopicArt';
 export {TopicBackdrop} from './ui/art/TopicBackdrop';
 export {TopicThumbnail} from './ui/art/TopicThumbnail';
 export {ClosedCard} from './ui/closed/ClosedCard';
+export {RatingPanel} from './ui/closed/RatingPanel';
 export {OpenedCard} from './ui/opened/OpenedCard';
 export {RevealedOption} from './ui/opened/RevealedOption';

@@ -66,12 +66,16 @@ it('mounts at most five cards', async () => {
   ).toBe(5);
 });
 
-it('renders no other card while one is opened and answered', async () => {
+it('renders no other card of the category while one is opened and answered', async () => {
   const renderSpies = [
     jest.spyOn(closedCardModule, 'ClosedCard'),
     jest.spyOn(openedCardModule, 'OpenedCard'),
   ];
-  await renderFeed(createFeedEnvironment());
+  const environment = createFeedEnvironment();
+  for (const {card} of environment.account.play.questions) {
+    card.category = 'history';
+  }
+  await renderFeed(environment);
   await playCards(2);
   await advanceTime(2_000);
   renderSpies.forEach(spy => spy.mockClear());

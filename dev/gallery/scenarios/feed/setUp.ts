@@ -2,13 +2,15 @@ import {categoryArtKeys} from '../../../../assets/topics';
 import {categories} from '../../../../src/entities/rating';
 import {createAttempt, createReview} from '../../../api/play';
 import {longestCard, longestResult} from '../../../samples/questionCards';
+import {
+  createSampleRatings,
+  createSampleStreak,
+} from '../../../samples/ratings';
 import type {TestEnvironment} from '../../../testing/environment';
 
 export function setUpRegularPlayer({account}: TestEnvironment): void {
-  for (const categoryRating of account.ratings.categoryRatings) {
-    categoryRating.rating = 1248;
-  }
-  account.ratings.streak.currentDays = 12;
+  account.ratings.categoryRatings = createSampleRatings({history: [1248, 45]});
+  account.ratings.streak = createSampleStreak(false);
 }
 
 export function setUpReviews({account: {play}}: TestEnvironment): void {

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import type {AttemptResult, Grade} from '../../../shared/api';
 
 export interface PendingAnswer {
@@ -21,7 +20,6 @@ export interface RefusedAnswer {
   chosenIndex: number | null;
   title: string;
   reason: string;
-  action?: ReactNode;
 }
 
 /** What an opened card shows. Every index is canonical, not a display position. */

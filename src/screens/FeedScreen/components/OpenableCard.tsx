@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {AccessibilityActionEvent} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 
-import {ClosedCard} from '../../../entities/question';
+import {ClosedCard, RatingPanel} from '../../../entities/question';
 import {useCategoryRating} from '../../../entities/rating';
 import type {FeedCard} from '../../../shared/api';
 import {useServerClock} from '../../../shared/time';
@@ -17,6 +17,8 @@ interface OpenableCardProps {
 }
 
 const MAX_TAP_INTERVAL_MS = 500;
+/** In points. Without a limit, two sideways swipes would open the card. */
+const MAX_TAP_DISTANCE = 64;
 
 /** A closed card that opens on a double-tap or on a screen reader's activation. */
 export function OpenableCard({
@@ -27,11 +29,11 @@ export function OpenableCard({
 }: OpenableCardProps): ReactElement {
   const {t} = useTranslation();
   const clock = useServerClock();
-  const rating = useCategoryRating(card.category);
   const doubleTapGesture = useTapGesture({
     testID: isActive ? 'feed-double-tap' : undefined,
     numberOfTaps: 2,
     maxDelay: MAX_TAP_INTERVAL_MS,
+    maxDistance: MAX_TAP_DISTANCE,
     runOnJS: true,
     onActivate: onOpen,
   });
@@ -56,7 +58,7 @@ export function OpenableCard({
     <GestureDetector gesture={doubleTapGesture}>
       <ClosedCard
         card={card}
-        rating={rating}
+        ratingPanel={<CurrentRatingPanel card={card} />}
         now={clock.now()}
         isActive={isActive}
         accessibilityActions={actions.map(({name, label}) => ({name, label}))}
@@ -65,4 +67,9 @@ export function OpenableCard({
       />
     </GestureDetector>
   );
+}
+
+function CurrentRatingPanel({card}: {card: FeedCard}): ReactElement {
+  const rating = useCategoryRating(card.category);
+  return <RatingPanel tier={card.tier} rating={rating} />;
 }

@@ -1,5 +1,5 @@
 import type {ParseKeys} from 'i18next';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {FeedCard} from '../../../../shared/api';
@@ -13,13 +13,12 @@ import {
 } from '../../../../shared/theme';
 import {Icon, LinearFill, Text} from '../../../../shared/ui';
 import {categoryIcons} from '../../../rating';
-import {RatingPanel} from './RatingPanel';
 import {ReviewChip} from './ReviewChip';
 
 export interface CardDetailsProps {
   card: FeedCard;
-  /** The user's rating in the card's category: null if unrated, undefined if not loaded. */
-  rating: number | null | undefined;
+  /** A `RatingPanel`. As an element, it can update without a render of the card. */
+  ratingPanel: ReactNode;
   now: DateInput;
 }
 
@@ -36,7 +35,7 @@ function getHintKey({
 /** The text below a closed card's art. */
 export function CardDetails({
   card,
-  rating,
+  ratingPanel,
   now,
 }: CardDetailsProps): ReactElement {
   const {t} = useTranslation();
@@ -75,7 +74,7 @@ export function CardDetails({
           style={styles.topic}>
           {card.topic}
         </Text>
-        {!isCompact && <RatingPanel tier={card.tier} rating={rating} />}
+        {!isCompact && ratingPanel}
         <View style={[styles.row, styles.hint]}>
           <Icon name="gesture-double-tap" size={22} color={hintColor} />
           <Text

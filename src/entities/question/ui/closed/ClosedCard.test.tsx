@@ -3,10 +3,11 @@ import {screen} from '@testing-library/react-native';
 import {sampleCard} from '../../../../../dev/samples/questionCards';
 import {renderComponent} from '../../../../../dev/testing/renderComponent';
 import {ClosedCard} from './ClosedCard';
+import {RatingPanel} from './RatingPanel';
 
 const defaultProps = {
   card: sampleCard,
-  rating: 1248,
+  ratingPanel: null,
   now: '2027-01-09T08:00:00Z',
 };
 
@@ -31,7 +32,12 @@ it.each([
   [null, 'Unrated'],
   [undefined, '–'],
 ])('shows a rating of %s as "%s"', (rating, expectedText) => {
-  renderComponent(<ClosedCard {...defaultProps} rating={rating} />);
+  renderComponent(
+    <ClosedCard
+      {...defaultProps}
+      ratingPanel={<RatingPanel tier="medium" rating={rating} />}
+    />,
+  );
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

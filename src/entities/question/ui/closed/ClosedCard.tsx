@@ -34,7 +34,7 @@ const frameWidths: Record<Tier, number> = {
 /** Fills its parent. The pager handles its touches and accessibility actions. */
 export function ClosedCard({
   card,
-  rating,
+  ratingPanel,
   now,
   isActive = false,
   style,
@@ -77,7 +77,7 @@ export function ClosedCard({
           />
           <View style={styles.spacer} />
         </View>
-        <CardDetails card={card} rating={rating} now={now} />
+        <CardDetails card={card} ratingPanel={ratingPanel} now={now} />
         {isLegendary && <LinearFill gradient={gradients.foil} angle={140} />}
         {isLegendary && isActive && (
           <Sheen

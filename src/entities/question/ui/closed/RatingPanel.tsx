@@ -9,6 +9,7 @@ import {TierPips} from '../../../rating';
 
 interface RatingPanelProps {
   tier: Tier;
+  /** The user's rating in the card's category: null if unrated, undefined if not loaded. */
   rating: number | null | undefined;
 }
 

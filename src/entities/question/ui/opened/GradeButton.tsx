@@ -1,16 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {interpolateColor, useAnimatedStyle} from 'react-native-reanimated';
 import type {Grade} from '../../../../shared/api';
 import {formatInterval} from '../../../../shared/format';
-import {
-  defineStyles,
-  maxFontScales,
-  motion,
-  useTheme,
-} from '../../../../shared/theme';
+import {defineStyles, maxFontScales, useTheme} from '../../../../shared/theme';
 import {Icon, RaisedPressable, Text} from '../../../../shared/ui';
+import {useSelectionProgress} from './useSelectionProgress';
 
 interface GradeButtonProps {
   grade: Grade;
@@ -32,9 +28,13 @@ export function GradeButton({
   const styles = useStyleSheet();
   const name = t(`question.grades.${grade}`);
   const interval = formatInterval(t, intervalDays);
-  const fillColor = isSelected ? colors.primary : colors.surface;
+  const progress = useSelectionProgress(isSelected);
   const fillStyle = useAnimatedStyle(() => ({
-    backgroundColor: withTiming(fillColor, {duration: motion.durations.select}),
+    backgroundColor: interpolateColor(
+      progress.get(),
+      [0, 1],
+      [colors.surface, colors.primary],
+    ),
   }));
   return (
     <RaisedPressable

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {motion, spacing, useTheme} from '../../../../shared/theme';
+import {interpolateColor, useAnimatedStyle} from 'react-native-reanimated';
+import {spacing, useTheme} from '../../../../shared/theme';
 import {RaisedPressable, Text} from '../../../../shared/ui';
 import {OptionMarker} from './OptionMarker';
 import {useOptionStyles} from './optionStyles';
+import {useSelectionProgress} from './useSelectionProgress';
 
 interface OpenOptionProps {
   text: string;
@@ -15,8 +16,6 @@ interface OpenOptionProps {
   onPress: () => void;
   testID: string;
 }
-
-const selectTiming = {duration: motion.durations.select};
 
 export function OpenOption({
   text,
@@ -29,11 +28,18 @@ export function OpenOption({
 }: OpenOptionProps): ReactElement {
   const {colors, radii} = useTheme();
   const optionStyles = useOptionStyles();
-  const borderColor = isChosen ? colors.primary : colors.border;
-  const backgroundColor = isChosen ? colors.primarySoft : colors.surface;
+  const progress = useSelectionProgress(isChosen);
   const colorStyle = useAnimatedStyle(() => ({
-    borderColor: withTiming(borderColor, selectTiming),
-    backgroundColor: withTiming(backgroundColor, selectTiming),
+    borderColor: interpolateColor(
+      progress.get(),
+      [0, 1],
+      [colors.border, colors.primary],
+    ),
+    backgroundColor: interpolateColor(
+      progress.get(),
+      [0, 1],
+      [colors.surface, colors.primarySoft],
+    ),
   }));
   return (
     <RaisedPressable
@@ -42,7 +48,7 @@ export function OpenOption({
       disabled={!isEnabled}
       onPress={onPress}
       testID={testID}
-      edgeColor={borderColor}
+      edgeColor={isChosen ? colors.primary : colors.border}
       edgeHeight={3}
       radius={radii.button}
       faceStyle={[

@@ -25,6 +25,7 @@ function createCard(props: Partial<ComponentProps<typeof OpenedCard>>) {
       isActive
       onChooseOption={jest.fn()}
       onChooseGrade={jest.fn()}
+      onReport={jest.fn()}
       {...props}
     />
   );
@@ -76,7 +77,7 @@ it('announces the result when it arrives', () => {
   screen.rerender(createCard({answer: correctAnswer}));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    '+14 History, now 1,262. Correct. That stuck!',
+    '+14 History, now\u00a01,262. Correct. That stuck!',
   );
 });
 

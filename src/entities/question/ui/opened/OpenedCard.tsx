@@ -1,11 +1,5 @@
 import {useState, type ComponentType, type ReactElement} from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-  type ViewProps,
-} from 'react-native';
+import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
 import type {FeedCard, Grade} from '../../../../shared/api';
 import {Card} from '../../../../shared/ui';
 import {hasOutcome, type AnswerState} from '../../model/answerState';
@@ -20,7 +14,7 @@ import {UnratedPanel} from './UnratedPanel';
 import {useAnswerFeedback} from './useAnswerFeedback';
 import {useCardLayout} from './useCardLayout';
 
-interface OpenedCardProps extends ViewProps {
+interface OpenedCardProps {
   card: FeedCard;
   answer: AnswerState;
   /** The options' canonical indexes, in display order. */
@@ -30,7 +24,7 @@ interface OpenedCardProps extends ViewProps {
   isActive: boolean;
   onChooseOption: (canonicalIndex: number) => void;
   onChooseGrade: (grade: Grade) => void;
-  onReport?: () => void;
+  onReport: () => void;
   /** Lets a pager coordinate its gesture with the body's scrolling. */
   ScrollContainer?: ComponentType<ScrollViewProps>;
 }
@@ -46,8 +40,6 @@ export function OpenedCard({
   onChooseGrade,
   onReport,
   ScrollContainer = ScrollView,
-  style,
-  ...viewProps
 }: OpenedCardProps): ReactElement {
   const isAnswered = hasOutcome(answer);
   // Open and locked share a layout, so that nothing moves under the finger.
@@ -63,7 +55,7 @@ export function OpenedCard({
   const questionProps = {card, answer, optionOrder, ...panelProps};
   const resultProps = {onChooseGrade, onReport, ...panelProps};
   return (
-    <Card kind="feed" style={[styles.filling, style]} {...viewProps}>
+    <Card kind="feed" style={styles.filling}>
       <View ref={viewportRef} style={styles.filling}>
         <ScrollContainer
           bounces={false}
@@ -97,7 +89,6 @@ export function OpenedCard({
                 sprite="warning"
                 title={answer.title}
                 message={answer.reason}
-                footer={answer.action}
                 {...panelProps}
               />
             )}

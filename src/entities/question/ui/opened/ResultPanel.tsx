@@ -15,7 +15,7 @@ interface ResultProps {
   layout: CardLayout;
   isAnimated: boolean;
   onChooseGrade: (grade: Grade) => void;
-  onReport?: () => void;
+  onReport: () => void;
 }
 
 /** The band, which holds the report control while the grade prompt's row is hidden. */
@@ -31,8 +31,7 @@ function Band({
       isCondensed={layout.isResultPinned}
       isAnimated={isAnimated}
       trailing={
-        layout.isAbridged &&
-        onReport && (
+        layout.isAbridged && (
           <ReportButton
             isIconOnly
             color={result.correct ? 'white' : 'textSecondary'}
@@ -61,7 +60,9 @@ export function ResultPanel(props: ResultProps): ReactElement {
         isAnimated={isAnimated}
         style={styles.growing}>
         {!layout.isResultPinned && <Band {...props} />}
-        <Text variant="explanation" style={styles.explanation}>
+        <Text
+          variant={layout.isAbridged ? 'small' : 'explanation'}
+          style={styles.explanation}>
           {answer.result.explanation}
         </Text>
         {!layout.isAbridged && (
@@ -69,7 +70,7 @@ export function ResultPanel(props: ResultProps): ReactElement {
             <Text variant="caption" color="textSecondary" style={styles.prompt}>
               {t('question.gradePrompt')}
             </Text>
-            {onReport && <ReportButton onPress={onReport} />}
+            <ReportButton onPress={onReport} />
           </View>
         )}
         {!layout.isResultPinned && (

@@ -9,7 +9,7 @@ export interface CardLayout {
   isTextDense: boolean;
   /** Options that are neither picked nor correct are hidden after the answer. */
   hasMarkedOptionsOnly: boolean;
-  /** Option labels and prompts are hidden. */
+  /** Option labels and prompts are hidden, and the explanation uses smaller text. */
   isAbridged: boolean;
   /** The result is one line, pinned with the grades below the body. */
   isResultPinned: boolean;

@@ -2,7 +2,6 @@ import {useCallback, useLayoutEffect} from 'react';
 import {type PanGesture, usePanGesture} from 'react-native-gesture-handler';
 import {
   clamp,
-  ReduceMotion,
   type SharedValue,
   useReducedMotion,
   useSharedValue,
@@ -12,6 +11,7 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {motion} from '../../../../shared/theme';
+import {crossFadeConfig} from '../../../../shared/ui';
 import {
   getReleaseStep,
   isScrollDrag,
@@ -84,10 +84,7 @@ export function usePager({
       }
       offset.set(
         isMotionReduced
-          ? withTiming(nextTarget, {
-              duration: motion.durations.crossFade,
-              reduceMotion: ReduceMotion.Never,
-            })
+          ? withTiming(nextTarget, crossFadeConfig)
           : withSpring(nextTarget, motion.springs.page),
       );
     },

@@ -12,7 +12,7 @@ export const question = {
   scrollHint: {
     options: 'Scroll to see all four options',
     explanation: 'Scroll to read the explanation',
-    message: 'Scroll to see what’s next',
+    message: 'Scroll to read more',
   },
   checking: 'Locked in. Checking…',
   yourPick: 'Your pick',
@@ -22,7 +22,7 @@ export const question = {
   result: {
     correct: 'Correct. That stuck!',
     wrong: 'Not this time',
-    rating: '{{category}}, now {{rating}}',
+    rating: '{{category}}, now\u00a0{{rating}}',
   },
   gradePrompt: 'How well did you know it?',
   gradeLabel: '{{grade}}, {{interval}}',
@@ -31,9 +31,9 @@ export const question = {
     chip: 'Pending rating',
     title: 'Your answer is locked in',
     offlineMessage:
-      'The correct answer and your rating change appear here once you’re back online.',
+      'The answer and your rating change appear here once you’re back online.',
     stalledMessage:
-      'The correct answer and your rating change appear here as soon as we get through.',
+      'The answer and your rating change appear here as soon as we get through.',
     savedCards_zero: 'Offline · no saved cards left',
     savedCards_one: 'Offline · {{count}} saved card left to play',
     savedCards_other: 'Offline · {{count}} saved cards left to play',
