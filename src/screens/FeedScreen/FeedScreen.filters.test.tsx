@@ -7,6 +7,7 @@ import {
   pressControl,
   queryClosedCard,
   renderFeed,
+  renderOfflineFeed,
   setOnline,
   swipeDown,
 } from '../../../dev/testing/feed';
@@ -66,19 +67,26 @@ describe('the subject filter', () => {
   });
 
   it('applies to the saved cards offline', async () => {
-    const environment = createFeedEnvironment();
-    await renderFeed(environment);
-    await setOnline(environment, false);
+    await renderOfflineFeed();
 
     await chooseSubject('Mathematics');
 
     expect(queryClosedCard(4)).toBeOnTheScreen();
   });
 
+  it('keeps a pending answer, which is revealed after a reconnect', async () => {
+    const environment = await renderOfflineFeed();
+    await playCards(1);
+    await chooseSubject('Mathematics');
+
+    await setOnline(environment, true);
+    await swipeDown();
+
+    expect(screen.getByText('Explanation 1')).toBeOnTheScreen();
+  });
+
   it('loses no saved card offline', async () => {
-    const environment = createFeedEnvironment();
-    await renderFeed(environment);
-    await setOnline(environment, false);
+    await renderOfflineFeed();
     await chooseSubject('History');
 
     await pressControl('Play all subjects');

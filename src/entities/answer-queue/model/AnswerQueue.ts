@@ -177,9 +177,5 @@ function settleEntry(state: QueueState, outcome: EntryOutcome): QueueState {
     ...state,
     entries: state.entries.filter(other => other !== entry),
     refusals,
-    lastAnsweredAt:
-      outcome.type === 'rated'
-        ? outcome.entry.answeredAt
-        : state.lastAnsweredAt,
   };
 }

@@ -13,8 +13,6 @@ const queueStateSchema = v.object({
   entries: v.array(queueEntrySchema),
   /** Kept until the user has seen them. */
   refusals: v.array(refusalSchema),
-  /** The `answeredAt` of the latest entry that the server has rated. */
-  lastAnsweredAt: v.nullable(v.string()),
   /** True until the user has been told that an unreadable queue was set aside. */
   wasUnreadable: v.boolean(),
 });
@@ -30,7 +28,6 @@ export type QueueState = v.InferOutput<typeof queueStateSchema>;
 export const emptyQueueState: QueueState = {
   entries: [],
   refusals: [],
-  lastAnsweredAt: null,
   wasUnreadable: false,
 };
 
