@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import {LONGEST_DISPLAY_NAME} from '../../samples/guilds';
 import {createRootState} from '../../testing/navigationStates';
 import {
   type AppScenario,
@@ -7,8 +8,6 @@ import {
   type Scenario,
   type Step,
 } from '../scenario';
-
-const LONGEST_NAME = 'maya_krishnamurthy88';
 
 const pressBuy: Step = {action: 'press', name: 'Buy yearly'};
 const pressRestore: Step = {action: 'press', name: 'Restore purchases'};
@@ -86,18 +85,18 @@ const appScenarios: AppScenario[] = [
   },
   {
     name: 'membership/plans-longest',
-    user: {displayName: LONGEST_NAME},
+    user: {displayName: LONGEST_DISPLAY_NAME},
     setUp: ({services}) => {
       const currencyCode = 'IDR';
       services.billing.getProducts = async () => [
-        {id: 'monthly', price: 149e3, currencyCode, displayPrice: 'Rp 149.000'},
-        {id: 'yearly', price: 12e5, currencyCode, displayPrice: 'Rp 1.200.000'},
+        {id: 'monthly', price: 149e3, currencyCode, displayPrice: 'IDR 149,000'},
+        {id: 'yearly', price: 12e5, currencyCode, displayPrice: 'IDR 1,200,000'},
       ];
     },
   },
   {
     name: 'membership/success-longest',
-    user: {displayName: LONGEST_NAME, memberNumber: 1234567},
+    user: {displayName: LONGEST_DISPLAY_NAME, memberNumber: 1234567},
     steps: [pressBuy],
   },
 ];

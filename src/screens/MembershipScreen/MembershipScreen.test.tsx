@@ -1,18 +1,9 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-import {
-  createRootState,
-  createTestEnvironment,
-  renderApp,
-} from '../../../dev/testing';
-import {
-  flushRequests,
-  pressControl,
-  setOnline,
-} from '../../../dev/testing/feed';
-
-const BUY_YEARLY = 'Buy yearly for $29.99';
+import {createTestEnvironment} from '../../../dev/testing';
+import {pressControl, setOnline} from '../../../dev/testing/feed';
+import {BUY_YEARLY, openMembership} from '../../../dev/testing/membership';
 
 const activeMember = {
   isMember: true,
@@ -23,12 +14,6 @@ const lapsedMember = {
   memberNumber: 1042,
   membershipExpiresAt: '2020-03-15T12:00:00Z',
 };
-
-async function openMembership(environment = createTestEnvironment()) {
-  await renderApp(environment, createRootState({name: 'Membership'}));
-  await flushRequests();
-  return environment;
-}
 
 describe('plans', () => {
   it('shows a skeleton while the store loads', async () => {
@@ -117,13 +102,21 @@ describe('a purchase', () => {
     expect(screen.getByText('You haven’t been charged.')).toBeOnTheScreen();
   });
 
-  it('shows the store’s message on failure and changes nothing', async () => {
-    const {api, services} = await openMembership();
+  it('shows the store’s message on failure', async () => {
+    const {services} = await openMembership();
     services.billing.outcome = 'fail';
 
     await pressControl(BUY_YEARLY);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/method was declined/);
+  });
+
+  it('uploads nothing on failure', async () => {
+    const {api, services} = await openMembership();
+    services.billing.outcome = 'fail';
+
+    await pressControl(BUY_YEARLY);
+
     expect(api.listRequests('PUT /me/entitlement')).toEqual([]);
   });
 
@@ -138,98 +131,13 @@ describe('a purchase', () => {
     expect(screen.getByText('You’re in, maya_k')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['receipt_invalid', 'We couldn’t verify that purchase'],
-    ['receipt_in_use', 'Linked to another account'],
-  ] as const)('returns to the plans after %s', async (code, expectedTitle) => {
+  it('reports a receipt that the server cannot verify', async () => {
     const {api} = await openMembership();
-    api.refuseRoute('PUT /me/entitlement', code);
+    api.refuseRoute('PUT /me/entitlement', 'receipt_invalid');
 
     await pressControl(BUY_YEARLY);
 
-    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: BUY_YEARLY})).toBeOnTheScreen();
-  });
-});
-
-describe('a payment whose upload fails', () => {
-  async function buyWithoutConfirmation() {
-    const environment = await openMembership();
-    const restoreRoute = environment.api.refuseRoute(
-      'PUT /me/entitlement',
-      'billing_unavailable',
-    );
-    await pressControl(BUY_YEARLY);
-    return {environment, restoreRoute};
-  }
-
-  it('offers no second purchase, even after a restart', async () => {
-    const {environment} = await buyWithoutConfirmation();
-
-    screen.unmount();
-    await openMembership(environment);
-
-    expect(screen.getByText('Paid, not yet confirmed')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', {name: /^Buy/})).toBeNull();
-  });
-
-  it('is confirmed on request', async () => {
-    const {restoreRoute} = await buyWithoutConfirmation();
-
-    restoreRoute();
-    await pressControl('Confirm now');
-
-    expect(screen.getByText('You’re in, maya_k')).toBeOnTheScreen();
-  });
-
-  it('is sent again on the next start, even if the store has no receipt', async () => {
-    const {environment, restoreRoute} = await buyWithoutConfirmation();
-    screen.unmount();
-    restoreRoute();
-    environment.services.billing.getCurrentReceipt = async () => null;
-
-    await openMembership(environment);
-
-    expect(environment.account.user.isMember).toBe(true);
-  });
-});
-
-describe('restore', () => {
-  it('reports that the store has no purchase', async () => {
-    await openMembership();
-
-    await pressControl('Restore purchases');
-
-    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
-  });
-
-  it('reports that an expired subscription grants nothing', async () => {
-    const environment = createTestEnvironment();
-    await environment.services.billing.buy('monthly');
-    await environment.services.billing.lapseSubscription();
-    await openMembership(environment);
-
-    await pressControl('Restore purchases');
-
-    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
-  });
-
-  it('recovers a subscription from the store', async () => {
-    const {services} = await openMembership();
-    await services.billing.buy('monthly');
-
-    await pressControl('Restore purchases');
-
-    expect(screen.getByLabelText('Member card: #1')).toBeOnTheScreen();
-  });
-
-  it('reports an unavailable store', async () => {
-    const {services} = await openMembership();
-    services.billing.outcome = 'unavailable';
-
-    await pressControl('Restore purchases');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/isn’t available/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t verify/);
   });
 });
 

@@ -5,7 +5,8 @@ export const useOfferStyles = defineStyles(
     // Behind the member card, and outside the scroll view, which would clip the rays.
     rayOrigin: isCompact
       ? {alignSelf: 'flex-end', top: 98, right: 84}
-      : {alignSelf: 'center', top: 130},
+      : {alignSelf: 'center', top: 112},
+    navBar: {zIndex: 1, marginBottom: isCompact ? 0 : -spacing.xxl},
     content: {flexGrow: 1},
     hero: {
       flexGrow: 1,
@@ -46,8 +47,12 @@ export const useOfferStyles = defineStyles(
     bottomBar: {backgroundColor: colors.surface},
     terms: {gap: spacing.xxs, paddingHorizontal: isCompact ? 0 : spacing.lg},
     skeleton: {gap: spacing.sm},
-    skeletonButton: {marginTop: spacing.sm},
-    skeletonText: {alignSelf: 'center', marginTop: spacing.md},
+    skeletonTerms: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      height: isCompact ? 40 : 104,
+    },
     status: {alignItems: 'center', gap: spacing.md},
   }),
 );

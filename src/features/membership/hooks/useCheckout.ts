@@ -21,12 +21,14 @@ export interface Checkout {
   canStartAction: boolean;
   /** The receipt of a payment whose upload has failed and is to be repeated. */
   unconfirmedReceipt: string | null;
+  /** True while the store's subscription belongs to another account. */
+  isReceiptInUse: boolean;
   problem: CheckoutProblem | null;
 }
 
 /** A valid receipt of an expired subscription is accepted, but grants nothing. */
-function checkMembership({isMember}: User): CheckoutProblem | null {
-  return isMember ? null : {kind: 'nothingToRestore'};
+function checkMembership(user: User | null): CheckoutProblem | null {
+  return user?.isMember ? null : {kind: 'nothingToRestore'};
 }
 
 /** Buys or restores a membership. Success shows as the current user's `isMember`. */
@@ -59,26 +61,13 @@ export function useCheckout(): Checkout {
     }
     const receipt =
       action.type === 'confirm' ? action.receipt : await billing.restore();
-    return receipt === null
-      ? {kind: 'nothingToRestore'}
-      : checkMembership(await receiptSync.uploadReceipt(receipt));
+    return checkMembership(await receiptSync.uploadReceipt(receipt));
   }
 
   const mutation = useMutation({
     mutationFn: (action: CheckoutAction) =>
       runAction(action).catch(classifyCheckoutError),
   });
-
-  function findProblem(): CheckoutProblem | null {
-    if (!isOnline) {
-      return {kind: 'offline'};
-    }
-    // Shown before any action, because a renewal would pay for the other account.
-    if (receiptSync.isReceiptInUse) {
-      return mutation.data ?? {kind: 'receiptInUse'};
-    }
-    return mutation.data ?? null;
-  }
 
   const pendingActionType = mutation.isPending ? mutation.variables.type : null;
   return {
@@ -87,6 +76,7 @@ export function useCheckout(): Checkout {
     canStartAction: isOnline && !mutation.isPending,
     unconfirmedReceipt:
       pendingActionType === 'buy' ? null : receiptSync.unconfirmedReceipt,
-    problem: findProblem(),
+    isReceiptInUse: receiptSync.isReceiptInUse,
+    problem: isOnline ? (mutation.data ?? null) : {kind: 'offline'},
   };
 }

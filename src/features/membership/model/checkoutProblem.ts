@@ -8,7 +8,6 @@ const problemTones = {
   cancelled: 'neutral',
   nothingToRestore: 'neutral',
   storeUnavailable: 'danger',
-  receiptInUse: 'danger',
   receiptInvalid: 'danger',
 } as const;
 
@@ -25,12 +24,13 @@ interface ProblemDescription {
 }
 
 /** An error without an API error code is a rejection by `Billing`. */
-export function classifyCheckoutError(error: Error): CheckoutProblem {
+export function classifyCheckoutError(error: Error): CheckoutProblem | null {
   switch (getErrorCode(error)) {
     case undefined:
       return {kind: 'storeUnavailable'};
     case 'receipt_in_use':
-      return {kind: 'receiptInUse'};
+      // `Checkout.isReceiptInUse` reports it, also after a background upload.
+      return null;
     case 'receipt_invalid':
       return {kind: 'receiptInvalid'};
     default:

@@ -6,11 +6,12 @@ export interface ReceiptSync {
   isLoaded: boolean;
   /** Set from a payment until the server accepts or refuses its receipt. */
   unconfirmedReceipt: string | null;
-  /** True if the latest upload found the subscription bound to another account. */
+  /** True while the subscription belongs to another account. A failed upload does not change it. */
   isReceiptInUse: boolean;
-  uploadReceipt(receipt: string): Promise<User>;
+  /** A null `receipt` means that the store has no subscription, and resolves null. */
+  uploadReceipt(receipt: string | null): Promise<User | null>;
   /** Persists the receipt of a new payment as unconfirmed, then uploads it. */
-  confirmPurchase(receipt: string): Promise<User>;
+  confirmPurchase(receipt: string): Promise<User | null>;
 }
 
 export const [ReceiptSyncContext, useReceiptSync] =

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {joinSentences} from '../../../shared/format';
 import type {Product} from '../../../shared/services';
@@ -16,6 +16,9 @@ interface PlanOptionProps {
   onSelect: () => void;
 }
 
+/** At the default text size. With less room, the price moves below the description. */
+const MIN_DESCRIPTION_WIDTH = 88;
+
 export function PlanOption({
   product,
   isBestValue,
@@ -25,6 +28,7 @@ export function PlanOption({
 }: PlanOptionProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
+  const {fontScale} = useWindowDimensions();
   const name = t(`membership.plans.${product.id}.name`);
   const detail = describePlan(t, product);
   const badge = isBestValue ? t('membership.plans.bestValue') : undefined;
@@ -47,7 +51,7 @@ export function PlanOption({
         color={isSelected ? 'primaryText' : 'borderStrong'}
       />
       <View style={styles.columns}>
-        <View style={styles.description}>
+        <View style={[styles.description, {flexBasis: MIN_DESCRIPTION_WIDTH * fontScale}]}>
           <View style={styles.heading}>
             <Text variant="strong">{name}</Text>
             {badge && <Pill label={badge} tone="successSolid" size="small" />}
@@ -84,7 +88,6 @@ const useStyleSheet = defineStyles(
       borderColor: colors.primary,
       backgroundColor: colors.primarySoft,
     },
-    // A long price or a large font moves the price below the description.
     columns: {
       flex: 1,
       flexDirection: 'row',
@@ -92,7 +95,7 @@ const useStyleSheet = defineStyles(
       alignItems: 'center',
       columnGap: spacing.sm,
     },
-    description: {flexShrink: 1},
+    description: {flexGrow: 1, flexShrink: 1},
     heading: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -23,30 +23,27 @@ export function ReceiptSyncProvider({
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   const receiptSync = useReceiptUploads();
-  const {isLoaded} = receiptSync;
+  const {isLoaded, unconfirmedReceipt, uploadReceipt} = receiptSync;
 
-  const uploadInBackground = useEffectEvent((storeReceipt: string | null) => {
-    for (const receipt of new Set([
-      receiptSync.unconfirmedReceipt,
-      storeReceipt,
-    ])) {
-      if (receipt !== null) {
-        receiptSync.uploadReceipt(receipt).catch(() => undefined);
-      }
+  const uploadAllReceipts = useEffectEvent(async () => {
+    if (unconfirmedReceipt !== null) {
+      await uploadReceipt(unconfirmedReceipt);
     }
+    await uploadReceipt(await billing.getCurrentReceipt());
+  });
+
+  const uploadChangedReceipt = useEffectEvent((receipt: string) => {
+    uploadReceipt(receipt).catch(() => undefined);
   });
 
   useEffect(() => {
     if (isLoaded && isForeground && isOnline) {
-      billing
-        .getCurrentReceipt()
-        .catch(() => null)
-        .then(receipt => uploadInBackground(receipt));
+      uploadAllReceipts().catch(() => undefined);
     }
-  }, [billing, isForeground, isLoaded, isOnline]);
+  }, [isForeground, isLoaded, isOnline]);
 
   useEffect(
-    () => billing.entitlementChanged(receipt => uploadInBackground(receipt)),
+    () => billing.entitlementChanged(receipt => uploadChangedReceipt(receipt)),
     [billing],
   );
 

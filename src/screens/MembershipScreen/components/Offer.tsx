@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {useCheckout, useProductsQuery} from '../../../features/membership';
+import {LinkedSubscription} from './LinkedSubscription';
 import {PlanOffer} from './PlanOffer';
 import {PlanSkeleton} from './PlanSkeleton';
 import {StoreUnavailable} from './StoreUnavailable';
@@ -18,6 +19,9 @@ export function Offer(): ReactElement {
         receipt={checkout.unconfirmedReceipt}
       />
     );
+  }
+  if (checkout.isReceiptInUse) {
+    return <LinkedSubscription checkout={checkout} />;
   }
   if (products) {
     return <PlanOffer checkout={checkout} products={products} />;

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {radii} from '../../../shared/theme';
 import {Skeleton, SkeletonBlock} from '../../../shared/ui';
@@ -8,17 +9,17 @@ import {OfferLayout} from './OfferLayout';
 export function PlanSkeleton(): ReactElement {
   const styles = useOfferStyles();
   return (
-    <OfferLayout>
+    <OfferLayout
+      action={<SkeletonBlock height={56} radius={radii.button} />}
+      footer={
+        <View style={styles.skeletonTerms}>
+          <SkeletonBlock width="80%" height={12} />
+          <SkeletonBlock width="42%" height={12} />
+        </View>
+      }>
       <Skeleton style={styles.skeleton}>
         <SkeletonBlock height={68} radius={radii.button} />
         <SkeletonBlock height={68} radius={radii.button} />
-        <SkeletonBlock
-          height={56}
-          radius={radii.button}
-          style={styles.skeletonButton}
-        />
-        <SkeletonBlock width="42%" height={18} style={styles.skeletonText} />
-        <SkeletonBlock width="80%" height={30} style={styles.skeletonText} />
       </Skeleton>
     </OfferLayout>
   );

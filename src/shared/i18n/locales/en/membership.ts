@@ -73,16 +73,16 @@ export const membership = {
       title: 'The store isn’t available',
       message: 'Check your store account, or try again later.',
     },
-    receiptInUse: {
-      title: 'Linked to another account',
-      message:
-        'Sign in to that Witmark account to use or renew this phone’s subscription.',
-    },
     receiptInvalid: {
       title: 'We couldn’t verify that purchase',
       message:
         'Try Restore purchases. If you were charged and it still fails, ask the store for a refund.',
     },
+  },
+  linked: {
+    title: 'Linked to another account',
+    message:
+      'This phone’s subscription belongs to another Witmark account. Sign in to that one, or switch to a different store account.',
   },
   unconfirmed: {
     title: 'Paid, not yet confirmed',
