@@ -1,7 +1,8 @@
-import type {Category} from '../../src/shared/api';
+import type {Category, LeaderboardEntry} from '../../src/shared/api';
 import {
   type GuildMemberRecord,
   type GuildRecord,
+  listEntries,
   publishEvent,
 } from '../api/guilds';
 import type {TestEnvironment} from '../testing/environment';
@@ -20,6 +21,24 @@ export function getGuildMember(
   return guildMember;
 }
 
+/** A leaderboard without any `rankChange` has no snapshot, and gets none. */
+function updateRankChanges(
+  guild: GuildRecord,
+  category: Category,
+  previousEntries: LeaderboardEntry[],
+): void {
+  if (previousEntries.every(({rankChange}) => rankChange === undefined)) {
+    return;
+  }
+  for (const {displayName, rank} of listEntries(guild, category)) {
+    const previous = previousEntries.find(entry => entry.displayName === displayName);
+    const standing = getGuildMember(guild, displayName).standings[category];
+    if (previous && standing) {
+      standing.rankChange = (previous.rankChange ?? 0) + previous.rank - rank;
+    }
+  }
+}
+
 /** Changes a rating in every guild and publishes the events, as an attempt does. */
 export function setRating(
   {api: {state}}: TestEnvironment,
@@ -28,8 +47,10 @@ export function setRating(
   category: Category = 'mathematics',
 ): void {
   for (const guild of state.guilds.records) {
-    getGuildMember(guild, displayName).standings[category] =
-      createStanding(rating);
+    const previousEntries = listEntries(guild, category);
+    const {standings} = getGuildMember(guild, displayName);
+    standings[category] = createStanding(rating);
+    updateRankChanges(guild, category, previousEntries);
     publishEvent(state, {
       type: 'leaderboard_changed',
       guildId: guild.id,

@@ -214,10 +214,7 @@ export const sampleGuilds: SampleGuild[] = [
     'dev',
   ]),
   createRankedGuild('The Cousins', 'geography', ['ravi', 'anya', OWN_NAME]),
-  {
-    name: 'Class of 2019',
-    roster: [{displayName: 'sam_w'}, {displayName: OWN_NAME}],
-  },
+  createRankedGuild('Class of 2019', 'film_and_tv', ['sam_w', OWN_NAME]),
 ];
 
 export const LONGEST_DISPLAY_NAME = 'maya_krishnamurthy88';
@@ -240,7 +237,7 @@ export const longestGuild: SampleGuild = {
           category,
           {
             rating: 2288 + index * 50,
-            rankChange: index % 2 ? 128 : -64,
+            rankChange: index === 0 ? -4 : 64,
             isProvisional: true,
           },
         ],

@@ -118,7 +118,7 @@ test('a removed player’s open guild closes', async ({
   await ownerTab.pressButton('Remove');
 
   await expect(
-    removedTab.page.getByText('You’re no longer in this guild'),
+    removedTab.page.getByText('You’re not in this guild'),
   ).toBeVisible();
 });
 

@@ -7,3 +7,4 @@ export {
   type GuildState,
   type Standing,
 } from './state';
+export {listEntries} from './views';

@@ -22,6 +22,7 @@ export const scenarios: Scenario[] = [
   ...createGuildScenarios('guild-list', createGuildsTabState(), [
     {name: 'usual', guilds: sampleGuilds},
     {name: 'empty', guilds: []},
+    {name: 'unranked', guilds: [newGuild]},
     {name: 'longest', ...withLongestText, guilds: Array(20).fill(longestGuild)},
     ...listRequestStates('GET /guilds'),
   ]),

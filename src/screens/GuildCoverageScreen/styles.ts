@@ -48,7 +48,6 @@ export const useStyleSheet = defineStyles(
       },
       leader: {flexDirection: 'row', alignItems: 'center', gap: 6},
       rating: {alignItems: 'flex-end'},
-      footnote: {paddingHorizontal: spacing.xs},
     };
   },
 );

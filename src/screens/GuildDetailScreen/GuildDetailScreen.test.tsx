@@ -81,7 +81,7 @@ it('offers the code to the only guild member', async () => {
   expect(screen.getByRole('button', {name: 'Share code'})).toBeOnTheScreen();
 });
 
-it('renders only the first of 200 entries', async () => {
+it('renders only the first 13 of 200 entries', async () => {
   await renderGuild(createGuildEnvironment(createFullGuild(137)));
 
   expect(listEntryLabels()).toHaveLength(13);

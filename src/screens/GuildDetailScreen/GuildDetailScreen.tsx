@@ -13,14 +13,12 @@ import {Screen} from '../../shared/ui';
 import {GuildHeader} from './components/GuildHeader';
 import {LeaderboardError} from './components/LeaderboardError';
 import {LeaderboardList} from './components/LeaderboardList';
-import {useDefaultCategory} from './hooks/useDefaultCategory';
 
 export function GuildDetailScreen({
   navigation,
   route,
 }: NativeStackScreenProps<GuildStackRoutes, 'GuildDetail'>): ReactElement {
-  const defaultCategory = useDefaultCategory();
-  const {guildId, category = defaultCategory} = route.params;
+  const {guildId, category = 'general_knowledge'} = route.params;
   const {data: guild, error: guildError} = useGuildQuery(guildId);
   const {data: entries, error: leaderboardError} = useLeaderboardQuery(
     guildId,

@@ -23,7 +23,6 @@ export const useStyleSheet = defineStyles(
     listContent: {flexGrow: 1, backgroundColor: colors.background},
     footer: {gap: spacing.md, paddingHorizontal: gutter, paddingBottom: gutter},
     promptCard: {gap: spacing.md, padding: gutter},
-    footnote: {paddingHorizontal: spacing.xs},
     pinnedRow: {
       position: 'absolute',
       left: 0,

@@ -89,3 +89,13 @@ it('does not reopen a closed guild when the tab is selected again', async () => 
 
   expect(screen.getByLabelText(QUIZ_CLUB)).toBeOnTheScreen();
 });
+
+it('shows a change that was made while it was hidden', async () => {
+  const {guild} = await renderList();
+  await pressControl('Feed', 'tab');
+  guild.name = 'Friday Quiz Club';
+
+  await pressControl('Guilds', 'tab');
+
+  expect(screen.getByText('Friday Quiz Club')).toBeOnTheScreen();
+});

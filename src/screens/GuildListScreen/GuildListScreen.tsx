@@ -1,9 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
 import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {refetchStaleGuildList, useGuildsQuery} from '../../entities/guild';
+import {useGuildsQuery} from '../../entities/guild';
 import {useOpenSideMenu} from '../../features/side-menu';
 import {NavBar, Screen} from '../../shared/ui';
 import {EmptyGuildList} from './components/EmptyGuildList';
@@ -12,14 +11,14 @@ import {GuildCards} from './components/GuildCards';
 export function GuildListScreen(): ReactElement {
   const {t} = useTranslation();
   const openSideMenu = useOpenSideMenu();
-  const queryClient = useQueryClient();
   const query = useGuildsQuery();
+  const {refetch} = query;
 
-  // A tab stays mounted, while other players change the user's ranks.
+  // A tab stays mounted, while ranks, names and photos change.
   useFocusEffect(
     useCallback(() => {
-      refetchStaleGuildList(queryClient);
-    }, [queryClient]),
+      refetch({cancelRefetch: false});
+    }, [refetch]),
   );
 
   return (

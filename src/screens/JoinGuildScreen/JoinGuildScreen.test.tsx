@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {removeGuildMember} from '../../../dev/api/guilds';
 import {createMathematicsGuild} from '../../../dev/samples/guilds';
+import {addSampleProfile} from '../../../dev/samples/profile';
 import {createRootState} from '../../../dev/testing';
 import {pressControl} from '../../../dev/testing/feed';
 import {createGuildDetailState} from '../../../dev/testing/guildNavigationStates';
@@ -33,6 +34,19 @@ it.each(['k7q-m4x', 'witmark://join/K7QM4X'])(
     ).toBeOnTheScreen();
   },
 );
+
+it('opens the guild on the user’s strongest category', async () => {
+  const environment = createGuildEnvironment();
+  addSampleProfile(environment);
+  await renderGuild(
+    environment,
+    createRootState({name: 'JoinGuild', params: {code: 'K7QM4X'}}),
+  );
+
+  await pressControl('Join guild');
+
+  expect(screen.getByRole('tab', {name: 'Technology'})).toBeSelected();
+});
 
 it('cannot send an incomplete code', async () => {
   await enterCode('K7QM4');

@@ -40,3 +40,13 @@ it.each([
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
+
+it('confirms a rename whose response was lost', async () => {
+  const {api} = await renderGuildScreen('RenameGuild');
+  api.loseNextResponse('PATCH /guilds/{guildId}');
+  await fillField('Guild name', 'Friday Quiz Club');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Guild renamed')).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useRenameGuild} from '../../entities/guild';
+import {useGuildQuery, useRenameGuild} from '../../entities/guild';
 import {GuildLoader, GuildNameForm} from '../../features/guilds';
 import type {RootRoutes} from '../../shared/navigation';
 import {useSnackbar} from '../../shared/ui';
@@ -15,13 +15,17 @@ export function RenameGuildScreen({
   const {t} = useTranslation();
   const showSnackbar = useSnackbar();
   const renaming = useRenameGuild(guildId);
+  const savedName = useGuildQuery(guildId).data?.name;
+  // After a lost response, the refetched guild shows that the request succeeded.
+  const isRenamed =
+    renaming.isSuccess || (renaming.isError && savedName === renaming.variables);
 
   useEffect(() => {
-    if (renaming.isSuccess) {
+    if (isRenamed) {
       showSnackbar(t('guilds.rename.saved'));
       navigation.goBack();
     }
-  }, [navigation, renaming.isSuccess, showSnackbar, t]);
+  }, [isRenamed, navigation, showSnackbar, t]);
 
   return (
     <GuildLoader guildId={guildId}>

@@ -74,13 +74,6 @@ export function invalidateGuilds(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({queryKey: guildKeys.all});
 }
 
-export function refetchStaleGuildList(queryClient: QueryClient): Promise<void> {
-  return queryClient.refetchQueries(
-    {queryKey: guildKeys.list, stale: true},
-    {cancelRefetch: false},
-  );
-}
-
 /** True when a guild query failed because the user is not in the guild, or it was deleted. */
 export function isGuildGone(error: unknown): boolean {
   return getErrorCode(error) === 'not_found';

@@ -127,7 +127,7 @@ it('replaces the leaderboard when the user is removed', async () => {
     removeGuildMember(api.state, guild, account.user.id),
   );
 
-  expect(screen.getByText('You’re no longer in this guild')).toBeOnTheScreen();
+  expect(screen.getByText('You’re not in this guild')).toBeOnTheScreen();
   expect(listEntryLabels()).toEqual([]);
 });
 

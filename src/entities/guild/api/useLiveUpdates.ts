@@ -28,11 +28,6 @@ export function useLiveUpdates(guildId: string): void {
 
     /** Without a category, anything in the guild may have changed. */
     function refetchChanges(category?: Category): void {
-      // The list is hidden now. Its screen refetches it on focus.
-      queryClient.invalidateQueries({
-        queryKey: guildKeys.list,
-        refetchType: 'none',
-      });
       if (category) {
         queue.addKeys(
           guildKeys.leaderboard(guildId, category),

@@ -32,10 +32,15 @@ it('offers the three owner actions to the owner', async () => {
   expect(listOwnerActions()).toHaveLength(3);
 });
 
-it('names the owner to others, and offers no owner action', async () => {
+it('names the owner to others', async () => {
   await openActions(joinedGuild);
 
   expect(screen.getByText('Owned by tomasz')).toBeOnTheScreen();
+});
+
+it('offers no owner action to others', async () => {
+  await openActions(joinedGuild);
+
   expect(listOwnerActions()).toHaveLength(0);
 });
 

@@ -14,6 +14,7 @@ import {
   ListRow,
   Notice,
   Text,
+  useAnnouncement,
 } from '../../../shared/ui';
 import {describeLeaveOutcome} from '../model/leaveOutcome';
 import {ShareCodeButton} from './ShareCodeButton';
@@ -41,12 +42,13 @@ export function GuildActionsSheet({
   const isOwner = guild.ownerId === userId;
   const canRemove = isOwner && guild.roster.length > 1;
   const params = {guildId: guild.id};
+  useAnnouncement(isCodeNew ? t('guilds.regenerate.doneTitle') : undefined);
   return (
     <BottomSheet gutter="narrow" {...sheetProps}>
       <View style={styles.invitation}>
         <GuildHeading guild={guild} isOwner={isOwner} />
         {isCodeNew && (
-          <Notice tone="success" message={t('guilds.regenerate.done')} />
+          <Notice tone="success" title={t('guilds.regenerate.doneTitle')} message={t('guilds.regenerate.doneMessage')} />
         )}
         <CodeDisplay code={guild.code} label={t('guilds.codeLabel')} />
         <ShareCodeButton guild={guild} />

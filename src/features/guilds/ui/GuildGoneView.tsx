@@ -11,7 +11,7 @@ import {
 } from '../../../shared/ui';
 import {useGuildNavigation} from '../hooks/useGuildNavigation';
 
-/** Replaces a guild's screen after the user's removal or the guild's deletion. */
+/** Replaces a guild's screen once the user is no longer in the guild. */
 export function GuildGoneView({
   hasTabBar = false,
 }: {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useGuildNavigation} from '../../../features/guilds';
+import {Footnote, useGuildNavigation} from '../../../features/guilds';
 import type {CategoryCoverage} from '../../../shared/api';
 import {ListGroup, Text} from '../../../shared/ui';
 import {partitionCoverage} from '../model/coverageSummary';
@@ -41,13 +41,7 @@ export function CoverageCards({
         </ListGroup>
       )}
       {covered.some(({leader}) => leader.isProvisional) && (
-        <Text
-          variant="caption"
-          font="medium"
-          color="textSecondary"
-          style={styles.footnote}>
-          {t('profile.provisional.explanation')}
-        </Text>
+        <Footnote text={t('profile.provisional.explanation')} />
       )}
     </>
   );

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_GUILD_MEMBERS} from '../../../entities/guild';
-import {ShareCodeButton, useGuildNavigation} from '../../../features/guilds';
+import {ShareCodeButton, useGuildNavigation, useStrongestCategory} from '../../../features/guilds';
 import type {Guild} from '../../../shared/api';
 import {spacing} from '../../../shared/theme';
 import {Button, CodeDisplay, Text} from '../../../shared/ui';
@@ -15,6 +15,7 @@ export function InvitationPanel({guild}: {guild: Guild}): ReactElement {
   const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
   const {openGuild} = useGuildNavigation();
+  const strongestCategory = useStrongestCategory();
   return (
     <View
       style={[
@@ -35,7 +36,7 @@ export function InvitationPanel({guild}: {guild: Guild}): ReactElement {
         <Button
           kind="secondary"
           label={t('guilds.created.open')}
-          onPress={() => openGuild(guild.id)}
+          onPress={() => openGuild(guild.id, strongestCategory)}
         />
       </View>
     </View>

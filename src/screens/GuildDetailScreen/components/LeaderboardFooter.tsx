@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {RowsSkeleton, ShareCodeButton} from '../../../features/guilds';
+import {Footnote, RowsSkeleton, ShareCodeButton} from '../../../features/guilds';
 import {PlayCategoryButton} from '../../../features/play-category';
 import type {Category, Guild, LeaderboardEntry} from '../../../shared/api';
 import {spacing} from '../../../shared/theme';
@@ -39,7 +39,7 @@ export function LeaderboardFooter({
     <View
       style={[
         styles.footer,
-        isBelowRows && {marginTop: spacing.md, marginBottom: pinnedRowHeight},
+        isBelowRows && {marginTop: spacing.md, marginBottom: pinnedRowHeight + spacing.sm},
       ]}>
       {entries.length === 0 && (
         <PromptCard
@@ -116,15 +116,3 @@ function GuildLinks({guild}: {guild: Guild}): ReactElement {
   );
 }
 
-function Footnote({text}: {text: string}): ReactElement {
-  const styles = useStyleSheet();
-  return (
-    <Text
-      variant="caption"
-      font="medium"
-      color="textSecondary"
-      style={styles.footnote}>
-      {text}
-    </Text>
-  );
-}

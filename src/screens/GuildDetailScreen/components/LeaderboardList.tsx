@@ -4,9 +4,11 @@ import Animated from 'react-native-reanimated';
 
 import {useAccount} from '../../../entities/session';
 import type {Category, Guild, LeaderboardEntry} from '../../../shared/api';
-import {categoryPalettes} from '../../../shared/theme';
+import {categoryPalettes, sizes} from '../../../shared/theme';
+import {Entrance} from '../../../shared/ui';
 import {useOwnRowLocator} from '../hooks/useOwnRowLocator';
-import {listEntriesBelowPodium} from '../model/podium';
+import {usePreviousEntries} from '../hooks/usePreviousEntries';
+import {isOnPodium, listEntriesBelowPodium} from '../model/podium';
 import {reorderTransition, useStyleSheet} from '../styles';
 import {LeaderboardFooter} from './LeaderboardFooter';
 import {LeaderboardRow} from './LeaderboardRow';
@@ -33,6 +35,7 @@ export function LeaderboardList({
   const {userId} = useAccount();
   const loadedEntries = entries ?? [];
   const rows = listEntriesBelowPodium(loadedEntries);
+  const previousEntries = usePreviousEntries(entries);
   const locator = useOwnRowLocator(rows);
   // An empty leaderboard has a prompt of its own.
   const hasUnratedBar =
@@ -52,11 +55,12 @@ export function LeaderboardList({
         data={rows}
         keyExtractor={entry => entry.userId}
         renderItem={({item: entry, index}) => (
-          <LeaderboardRow
+          // An entry that has left the podium slides down from it.
+          <Entrance fromOffsetY={-sizes.row} isAnimated={isOnPodium(previousEntries, entry.userId)}><LeaderboardRow
             entry={entry}
             isFirst={index === 0}
             isLast={index === rows.length - 1}
-          />
+          /></Entrance>
         )}
         ListHeaderComponent={
           <View onLayout={locator.handleHeaderLayout}>

@@ -22,6 +22,7 @@ interface PodiumPlayerProps {
 
 const COMPACT_SCALE = 0.78;
 
+/** Rises from behind its step when the entry reaches the podium. */
 export function PodiumPlayer({
   entry,
   rank,
@@ -29,11 +30,11 @@ export function PodiumPlayer({
 }: PodiumPlayerProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
-  const {isCompact, shadows, spacing} = useTheme();
+  const {isCompact, shadows, sizes} = useTheme();
   const scale = isCompact ? COMPACT_SCALE : 1;
   const boxShadow = `0 0 0 3px ${podiumColors[rank].top}, ${shadows.badge}`;
   return (
-    <Entrance fromOffsetY={spacing.md} style={styles.player}>
+    <Entrance fromOffsetY={sizes.row} style={styles.player}>
       {rank === 1 && (
         <Sprite name="crown" size={36 * scale} style={styles.crown} />
       )}

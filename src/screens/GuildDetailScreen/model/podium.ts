@@ -2,8 +2,8 @@ import type {LeaderboardEntry} from '../../../shared/api';
 
 export type PodiumRank = 1 | 2 | 3;
 
-export interface PodiumSlot {
-  /** Sets the step's height and metal, so tied entries stand level. */
+interface PodiumSlot {
+  /** Sets the step's height and color, so tied entries have equal steps. */
   rank: PodiumRank;
   /** Absent for a vacant step. */
   entry: LeaderboardEntry | undefined;
@@ -18,6 +18,10 @@ export function getPodiumSlots(entries: LeaderboardEntry[]): PodiumSlot[] {
     // A tie only lowers a rank number, so these entries have ranks 1 to 3.
     return {entry, rank: entry ? (entry.rank as PodiumRank) : position};
   });
+}
+
+export function isOnPodium(entries: LeaderboardEntry[], userId: string): boolean {
+  return getPodiumSlots(entries).some(({entry}) => entry?.userId === userId);
 }
 
 export function listEntriesBelowPodium(

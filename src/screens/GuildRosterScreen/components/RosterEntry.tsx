@@ -8,7 +8,8 @@ import {
   GuildMemberName,
 } from '../../../entities/guild';
 import type {GuildMember} from '../../../shared/api';
-import {formatLongDate} from '../../../shared/format';
+import {formatRelativeDate} from '../../../shared/format';
+import {useServerClock} from '../../../shared/time';
 import {Icon, MemberBadge, Pill, Text, Touchable} from '../../../shared/ui';
 import {useStyleSheet} from '../styles';
 
@@ -27,6 +28,7 @@ export function RosterEntry({
 }: RosterEntryProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyleSheet();
+  const clock = useServerClock();
   return (
     <>
       <GuildMemberAvatar guildMember={guildMember} size={40} />
@@ -39,7 +41,7 @@ export function RosterEntry({
           {guildMember.isMember && <MemberBadge />}
           <Text variant="caption" font="medium" color="textSecondary">
             {t('guilds.roster.joined', {
-              date: formatLongDate(guildMember.joinedAt),
+              date: formatRelativeDate(t, guildMember.joinedAt, clock.now()),
             })}
           </Text>
         </View>

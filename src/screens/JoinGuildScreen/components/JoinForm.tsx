@@ -23,6 +23,10 @@ export function JoinForm({
 }: JoinFormProps): ReactElement {
   const {t} = useTranslation();
   const form = useJoinForm(invitationCode);
+  const instruction =
+    form.code === invitationCode
+      ? t('guilds.join.invitedMessage')
+      : t('guilds.join.message');
   return (
     <FormScreen
       leading="close"
@@ -39,11 +43,7 @@ export function JoinForm({
         art={<Crest name="" size={72} patternIndex={1} />}
         badgeSprite="key"
         title={t('guilds.join.title')}
-        message={
-          form.code === invitationCode
-            ? t('guilds.join.invitedMessage')
-            : t('guilds.join.message')
-        }
+        message={`${instruction}\n${t('guilds.join.privacyNote')}`}
       />
       <CodeInput
         label={t('guilds.codeLabel')}

@@ -5,6 +5,7 @@ import {useJoinGuild} from '../../../entities/guild';
 import {
   describeJoinFailure,
   useGuildNavigation,
+  useStrongestCategory,
 } from '../../../features/guilds';
 import {getErrorCode, type Guild} from '../../../shared/api';
 import {
@@ -27,6 +28,7 @@ export function useJoinForm(initialCode = ''): JoinFormState {
   const {t} = useTranslation();
   const showSnackbar = useSnackbar();
   const {openGuild} = useGuildNavigation();
+  const strongestCategory = useStrongestCategory();
   const joining = useJoinGuild();
   const [code, setCode] = useState(initialCode);
   const isCodeWrong = getErrorCode(joining.error) === 'guild_code_not_found';
@@ -35,7 +37,7 @@ export function useJoinForm(initialCode = ''): JoinFormState {
 
   function handleJoined(guild: Guild): void {
     showSnackbar(t('guilds.join.joined', {name: guild.name}));
-    openGuild(guild.id);
+    openGuild(guild.id, strongestCategory);
   }
 
   return {

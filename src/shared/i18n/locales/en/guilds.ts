@@ -24,7 +24,7 @@ export const guilds = {
     empty: {
       title: 'No guilds yet',
       message:
-        'Settle who really knows their stuff. A guild is a private leaderboard for you and your friends, in every subject.',
+        'Settle who really knows their stuff.\nA guild is a private leaderboard for you and your friends, in every subject.',
       create: 'Create a guild',
       join: 'Join with a code',
     },
@@ -60,8 +60,9 @@ export const guilds = {
   },
   join: {
     title: 'Join a guild',
-    message: 'Enter the 6-character code you were sent.',
+    message: 'Enter the guild’s 6-character code.',
     invitedMessage: 'Your invitation’s code is filled in.',
+    privacyNote: 'Its members will see your ratings.',
     submit: 'Join guild',
     joined: 'You’re in {{name}}',
   },
@@ -99,7 +100,7 @@ export const guilds = {
     loadFailed: 'We couldn’t load this leaderboard.',
     ranksGained: 'Up {{rankCount}}',
     ranksLost: 'Down {{rankCount}}',
-    movementExplanation: 'Arrows show places gained or lost in the last day.',
+    movementExplanation: 'Arrows show places gained or lost. They reset daily.',
     showOwnRow: 'Show your place, {{rank}}',
     unrated: 'You’re unrated here',
     empty: {
@@ -108,7 +109,7 @@ export const guilds = {
     },
     alone: {
       title: 'It’s just you so far',
-      message: 'Share the code to get some competition.',
+      message: 'Share the code to invite rivals.',
     },
   },
   actions: {
@@ -125,7 +126,8 @@ export const guilds = {
     message:
       '{{code}} and its invitation links will stop working. Everyone who has joined stays in.',
     confirm: 'Make a new code',
-    done: 'Here’s the new code. The old one no longer works.',
+    doneTitle: 'Here’s the new code',
+    doneMessage: 'The old one no longer works.',
   },
   leave: {
     action: 'Leave guild',
@@ -172,7 +174,7 @@ export const guilds = {
     complete: 'Every subject is covered',
     gapCount_one: '{{count}} gap to fill',
     gapCount_other: '{{count}} gaps to fill',
-    ledCount_zero: 'You don’t lead a subject yet.',
+    ledCount_zero: 'You don’t lead any yet.',
     ledCount_one: 'You lead in {{count}} subject.',
     ledCount_other: 'You lead in {{count}} subjects.',
     gapsTitle: 'Nobody covers these',
@@ -181,9 +183,9 @@ export const guilds = {
     leadersTitle: 'Strongest players',
   },
   gone: {
-    title: 'You’re no longer in this guild',
+    title: 'You’re not in this guild',
     message:
-      'You may have been removed, or the guild was deleted. Your ratings haven’t changed.',
+      'You left, or the owner removed you.\nYour ratings haven’t changed.',
     back: 'Back to your guilds',
   },
 } as const;
