@@ -1,3 +1,4 @@
+import {addSampleGuild, LONGEST_DISPLAY_NAME, sampleGuilds} from '../../samples/guilds';
 import type {TestEnvironment} from '../../testing/environment';
 import {createRootState} from '../../testing/navigationStates';
 import {
@@ -33,13 +34,14 @@ const appScenarios: AppScenario[] = [
     setUp: ({services}) => {
       services.push.permission = 'denied';
     },
+    steps: [{action: 'scrollToText', text: 'Open system settings'}],
   },
   {
     name: 'settings/longest',
     user: {
       ...member,
       memberNumber: 1234567,
-      displayName: 'maya_krishnamurthy88',
+      displayName: LONGEST_DISPLAY_NAME,
       email: 'maya.krishnamurthy.1988@privaterelay.example.com',
       reminderTime: '22:45',
     },
@@ -62,6 +64,7 @@ const appScenarios: AppScenario[] = [
       environment.services.push.scheduleDaily = () =>
         Promise.reject(new Error('scripted scheduleDaily failure'));
     },
+    steps: [{action: 'scrollToText', text: 'couldn’t schedule'}],
   },
   {
     name: 'settings/photo-saving',
@@ -88,7 +91,7 @@ const appScenarios: AppScenario[] = [
     setUp: ({api}) => api.refuseRoute('POST /me/export', 'rate_limited'),
     steps: [pressExport],
   },
-  {name: 'settings/delete', steps: [pressDelete]},
+  {name: 'settings/delete', setUp: environment => sampleGuilds.forEach(guild => addSampleGuild(environment, guild)), steps: [pressDelete]},
   {
     name: 'settings/delete-done',
     steps: [

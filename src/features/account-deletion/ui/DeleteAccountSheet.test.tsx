@@ -44,12 +44,17 @@ it('lists what the user will lose', async () => {
   expect(screen.getByText(/^862 answers/)).toBeOnTheScreen();
 });
 
-it('warns a member that billing continues, and links to the store', async () => {
-  const {services} = await openSheet({isMember: true, memberNumber: 7});
+it('warns a member that billing continues', async () => {
+  await openSheet({isMember: true, memberNumber: 7});
+
+  expect(screen.getByText(/keeps billing/)).toBeOnTheScreen();
+});
+
+it('links to the store’s subscriptions', async () => {
+  const {services} = await openSheet();
 
   await userEvent.press(screen.getByRole('link', {name: /subscription/}));
 
-  expect(screen.getByText(/keeps billing/)).toBeOnTheScreen();
   expect(services.links.openedUrls).toEqual([
     expect.stringContaining('/account/subscriptions'),
   ]);

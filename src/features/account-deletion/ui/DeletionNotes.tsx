@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useCurrentUser} from '../../../entities/user';
+import {spacing} from '../../../shared/theme';
 import {Notice, Text, TextLink, useOpenUrl} from '../../../shared/ui';
 import {getSubscriptionsUrl} from '../../membership';
 
@@ -11,21 +12,19 @@ export function DeletionNotes(): ReactElement {
   const {t} = useTranslation();
   const openUrl = useOpenUrl();
   const {isMember} = useCurrentUser();
-  const noteProps = {
-    variant: 'small',
-    color: 'textSecondary',
-    align: 'center',
-  } as const;
+  const guildNote = t('settings.deletion.guildNote');
 
   return (
     <View>
-      {isMember ? (
+      <Text variant="small" color="textSecondary" align="center">
+        {isMember ? guildNote : `${guildNote} ${t('settings.deletion.billingNote')}`}
+      </Text>
+      {isMember && (
         <Notice
           tone="warning"
           message={t('settings.deletion.billingWarning')}
+          style={styles.warning}
         />
-      ) : (
-        <Text {...noteProps}>{t('settings.deletion.billingNote')}</Text>
       )}
       <TextLink
         variant="label"
@@ -33,7 +32,8 @@ export function DeletionNotes(): ReactElement {
         label={t('membership.manage')}
         onPress={() => openUrl(getSubscriptionsUrl())}
       />
-      <Text {...noteProps}>{t('settings.deletion.guildNote')}</Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({warning: {marginTop: spacing.sm}});
