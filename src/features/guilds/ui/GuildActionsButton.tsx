@@ -15,7 +15,7 @@ export function GuildActionsButton({guild}: {guild: Guild}): ReactElement {
   const {t} = useTranslation();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
 
-  // Sheets are drawn above every screen, so they close when this one loses focus.
+  // An action that opens another screen is complete, so the sheet stays closed on return.
   useFocusEffect(useCallback(() => () => setOpenSheet(null), []));
 
   return (

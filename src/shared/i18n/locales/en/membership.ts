@@ -58,7 +58,7 @@ export const membership = {
   notices: {
     offline: {
       title: 'You’re offline',
-      message: 'Connect to the internet to continue.',
+      message: 'Reconnect to continue.',
     },
     cancelled: {
       title: 'Purchase cancelled',
@@ -71,7 +71,7 @@ export const membership = {
     },
     storeUnavailable: {
       title: 'The store isn’t available',
-      message: 'Check your store account, or try again later.',
+      message: 'Check your store account, or try later.',
     },
     receiptInvalid: {
       title: 'We couldn’t verify that purchase',
