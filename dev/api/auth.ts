@@ -19,11 +19,14 @@ export const authRoutes: Routes = {
 
   'POST /auth/apple': ({state}) => signInByEmail(state, APPLE_EMAIL),
 
-  'POST /auth/refresh': ({state, body}) =>
-    issueTokens(
-      state,
-      requireAccount(state, state.refreshTokens.get(body.refreshToken)),
-    ),
+  'POST /auth/refresh': ({state, body}) => {
+    const userId = state.refreshTokens.get(body.refreshToken);
+    const account = findAccount(state, userId);
+    if (!account) {
+      throw new Refusal(userId ? 'account_deleted' : 'unauthorized');
+    }
+    return issueTokens(state, account);
+  },
 
   'POST /auth/sign-out': ({state, body}) => {
     state.refreshTokens.delete(body.refreshToken);
@@ -42,18 +45,18 @@ export function authenticate(
   state: ApiState,
   accessToken: string | undefined,
 ): ApiAccount {
-  return requireAccount(state, state.accessTokens.get(accessToken ?? ''));
-}
-
-function requireAccount(
-  state: ApiState,
-  userId: string | undefined,
-): ApiAccount {
-  const account = state.accounts.find(({user}) => user.id === userId);
+  const account = findAccount(state, state.accessTokens.get(accessToken ?? ''));
   if (!account) {
     throw new Refusal('unauthorized');
   }
   return account;
+}
+
+function findAccount(
+  state: ApiState,
+  userId: string | undefined,
+): ApiAccount | undefined {
+  return state.accounts.find(({user}) => user.id === userId);
 }
 
 function signInByEmail(state: ApiState, email: string): TokenPair {

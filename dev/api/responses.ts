@@ -10,6 +10,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   email_code_invalid: 401,
   email_code_expired: 401,
   apple_token_invalid: 401,
+  account_deleted: 401,
   daily_limit_reached: 403,
   guild_owner_required: 403,
   not_found: 404,

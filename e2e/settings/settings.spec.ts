@@ -128,3 +128,15 @@ test('a deletion whose response is lost still erases the device', async ({
 
   await expect.poll(() => listDeviceKeys(page, player)).toEqual([]);
 });
+
+test('a deletion on another phone erases this one', async ({
+  page,
+  phone,
+  player,
+}) => {
+  await player.api.DELETE('/me');
+
+  await phone.launch();
+
+  await expect.poll(() => listDeviceKeys(page, player)).toEqual([]);
+});

@@ -86,6 +86,7 @@ paths:
       operationId: refreshTokens
       tags: [auth]
       summary: Rotates a refresh token, which stays valid until a successor is used.
+      description: Refuses with `account_deleted` if the token's user no longer exists, otherwise with `unauthorized`.
       security: []
       requestBody:
         required: true
@@ -620,7 +621,7 @@ components:
       type: string
       description: |
         - 400: invalid_request, invalid_name, photo_invalid, receipt_invalid
-        - 401: unauthorized, email_code_invalid, email_code_expired, apple_token_invalid
+        - 401: unauthorized, email_code_invalid, email_code_expired, apple_token_invalid, account_deleted
         - 403: daily_limit_reached, guild_owner_required
         - 404: not_found, guild_code_not_found
         - 409: display_name_taken, question_not_due, stale_attempt, stale_grade, question_revised,
@@ -638,6 +639,7 @@ components:
         - email_code_invalid
         - email_code_expired
         - apple_token_invalid
+        - account_deleted
         - daily_limit_reached
         - guild_owner_required
         - not_found

@@ -71,7 +71,8 @@ func TestDeletionRevokesRefreshTokens(t *testing.T) {
 
 	server.SignInAs(tokens.UserID).Delete("/me").RequireStatus(http.StatusNoContent)
 
-	server.Post("/auth/refresh", api.RefreshTokenRequest{RefreshToken: tokens.RefreshToken}).RequireStatus(http.StatusUnauthorized)
+	server.Post("/auth/refresh", api.RefreshTokenRequest{RefreshToken: tokens.RefreshToken}).
+		RequireError(http.StatusUnauthorized, api.ErrorCodeAccountDeleted)
 }
 
 func TestDeletionPassesAGuildToTheEarliestGuildMember(t *testing.T) {

@@ -10,6 +10,7 @@ import (
 
 	"witmark/server/api"
 	"witmark/server/internal/apperror"
+	"witmark/server/internal/postgres"
 )
 
 // RefreshSession exchanges refreshToken for a new pair.
@@ -29,12 +30,28 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (api.
 		RETURNING user_id`,
 		claims.SessionID, claims.TokenID, claims.PredecessorID, s.Clock.Now().Add(refreshTokenLifetime)).Scan(&userID)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return api.TokenPair{}, apperror.New(api.ErrorCodeUnauthorized, "the refresh token was revoked or replaced")
+		return api.TokenPair{}, s.explainMissingSession(ctx, claims)
 	}
 	if err != nil {
 		return api.TokenPair{}, fmt.Errorf("rotate token of session_id=%s: %w", claims.SessionID, err)
 	}
 	return s.Tokens.issueTokenPair(userID, claims.SessionID, claims.TokenID)
+}
+
+// explainMissingSession distinguishes a deleted account, whose data the app erases, from a revoked token.
+func (s *Service) explainMissingSession(ctx context.Context, claims refreshClaims) error {
+	userID, err := uuid.Parse(claims.Subject)
+	if err != nil {
+		return fmt.Errorf("parse subject of refresh token: %w", err)
+	}
+	err = postgres.RequireUser(ctx, s.Pool, userID)
+	if errors.Is(err, apperror.ErrUnknownUser) {
+		return apperror.New(api.ErrorCodeAccountDeleted, "the account of the refresh token was deleted")
+	}
+	if err != nil {
+		return err
+	}
+	return apperror.New(api.ErrorCodeUnauthorized, "the refresh token was revoked or replaced")
 }
 
 // RevokeSession invalidates every refresh token of the session of refreshToken.

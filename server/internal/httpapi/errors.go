@@ -34,6 +34,7 @@ var statusByErrorCode = map[api.ErrorCode]int{
 	api.ErrorCodeEmailCodeInvalid:   http.StatusUnauthorized,
 	api.ErrorCodeEmailCodeExpired:   http.StatusUnauthorized,
 	api.ErrorCodeAppleTokenInvalid:  http.StatusUnauthorized,
+	api.ErrorCodeAccountDeleted:     http.StatusUnauthorized,
 	api.ErrorCodeDailyLimitReached:  http.StatusForbidden,
 	api.ErrorCodeGuildOwnerRequired: http.StatusForbidden,
 	api.ErrorCodeNotFound:           http.StatusNotFound,

@@ -9,7 +9,6 @@ import {
   sessionEnded,
 } from '../../entities/session';
 import {useCurrentUserQuery} from '../../entities/user';
-import {useDeletionRecovery} from '../../features/account-deletion';
 import {LaunchErrorScreen, LaunchScreen} from '../../screens/LaunchScreen';
 import {ApiContext} from '../../shared/api';
 import {useServices} from '../../shared/services';
@@ -30,8 +29,8 @@ export function AccountScope({
   const services = useServices();
   const dispatch = useDispatch();
   const [account] = useState(() =>
-    createAccount(userId, services, () =>
-      dispatch(sessionEnded({hasExpired: true})),
+    createAccount(userId, services, reason =>
+      dispatch(sessionEnded({reason})),
     ),
   );
   const [serverClock] = useState(createServerClock);
@@ -57,8 +56,6 @@ export function AccountScope({
 
 /** Mounts its children once the user is known, from the stored cache or the server. */
 function UserLoader({children}: {children: ReactNode}): ReactElement {
-  // It runs here because a deleted user never loads.
-  useDeletionRecovery();
   const {data: user, error, refetch} = useCurrentUserQuery();
   if (user) {
     return (

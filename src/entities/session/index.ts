@@ -11,7 +11,6 @@ export {
   useStartSession,
 } from './model/sessionActions';
 export {
-  accountDeleted,
   selectSession,
   sessionEnded,
   sessionSlice,

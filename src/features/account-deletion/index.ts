@@ -1,2 +1,1 @@
-export {useDeletionRecovery} from './hooks/useDeletionRecovery';
 export {DeleteAccountSheet} from './ui/DeleteAccountSheet';

@@ -7,14 +7,17 @@ import {
   type TokenPair,
 } from '../../../shared/api';
 import type {TokenStorage} from '../../../shared/services';
+import type {AccountStorage} from './accountStorage';
+import type {SessionEndReason} from './sessionSlice';
 
 interface TokenManagerOptions {
   userId: string;
   tokenStorage: TokenStorage;
+  accountStorage: AccountStorage;
   /** A client that sends no access token. */
   publicApi: ApiClient;
-  /** Called when the server rejects the refresh token. */
-  onExpire: () => void;
+  /** Called when the session ends other than by a sign-out. */
+  onEnd: (reason: SessionEndReason) => void;
 }
 
 /**
@@ -57,6 +60,12 @@ export class TokenManager implements AccessTokenSource {
       .catch(() => undefined);
   }
 
+  /** Erases a deleted account from the device. The tokens go last, so an interrupted erasure is repeated. */
+  async eraseAccount(): Promise<void> {
+    await this.options.accountStorage.eraseAll();
+    await this.endSession('deleted');
+  }
+
   private async getTokens(): Promise<TokenPair> {
     this.tokens ??= await this.options.tokenStorage.load();
     if (this.hasEnded || this.tokens?.userId !== this.options.userId) {
@@ -66,7 +75,7 @@ export class TokenManager implements AccessTokenSource {
   }
 
   private async refreshTokens({refreshToken}: TokenPair): Promise<string> {
-    const {publicApi, tokenStorage, onExpire} = this.options;
+    const {publicApi, tokenStorage} = this.options;
     try {
       const tokens = await readData(
         publicApi.POST('/auth/refresh', {body: {refreshToken}}),
@@ -79,11 +88,19 @@ export class TokenManager implements AccessTokenSource {
       return tokens.accessToken;
     } catch (error) {
       // A timeout or a server failure keeps the session.
-      if (getErrorCode(error) === 'unauthorized' && !this.hasEnded) {
-        await this.discardTokens();
-        onExpire();
+      if (getErrorCode(error) === 'unauthorized') {
+        await this.endSession('expired');
+      } else if (getErrorCode(error) === 'account_deleted') {
+        await this.eraseAccount();
       }
       throw error;
+    }
+  }
+
+  private async endSession(reason: SessionEndReason): Promise<void> {
+    if (!this.hasEnded) {
+      await this.discardTokens();
+      this.options.onEnd(reason);
     }
   }
 

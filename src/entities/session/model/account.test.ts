@@ -5,9 +5,9 @@ import {createAccount} from './account';
 
 function setUp() {
   const {api, account: apiAccount, services} = createTestEnvironment();
-  const onExpire = jest.fn();
-  const account = createAccount(apiAccount.user.id, services, onExpire);
-  return {api, account, services, onExpire};
+  const onEnd = jest.fn();
+  const account = createAccount(apiAccount.user.id, services, onEnd);
+  return {api, account, services, onEnd};
 }
 
 describe('an expired access token', () => {
@@ -44,7 +44,7 @@ describe('an expired access token', () => {
 
 describe('a refresh', () => {
   it('ends the session when the server rejects it', async () => {
-    const {api, account, services, onExpire} = setUp();
+    const {api, account, services, onEnd} = setUp();
     api.state.accessTokens.clear();
     api.state.refreshTokens.clear();
 
@@ -52,12 +52,12 @@ describe('a refresh', () => {
       code: 'unauthorized',
     });
 
-    expect(onExpire).toHaveBeenCalledTimes(1);
+    expect(onEnd.mock.calls).toEqual([['expired']]);
     expect(await services.tokenStorage.load()).toBeNull();
   });
 
   it('keeps the session when it times out', async () => {
-    const {api, account, onExpire} = setUp();
+    const {api, account, onEnd} = setUp();
     api.state.accessTokens.clear();
     api.stallRoute('POST /auth/refresh');
 
@@ -65,11 +65,11 @@ describe('a refresh', () => {
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
     expect(await outcome).toMatchObject({code: 'timeout'});
-    expect(onExpire).not.toHaveBeenCalled();
+    expect(onEnd).not.toHaveBeenCalled();
   });
 
   it('keeps the session when a proxy answers 401', async () => {
-    const {api, account, onExpire} = setUp();
+    const {api, account, onEnd} = setUp();
     api.state.accessTokens.clear();
     api.interceptRoute(
       'POST /auth/refresh',
@@ -80,7 +80,7 @@ describe('a refresh', () => {
       code: 'unexpected_response',
     });
 
-    expect(onExpire).not.toHaveBeenCalled();
+    expect(onEnd).not.toHaveBeenCalled();
   });
 
   it('stores no tokens when it completes after a sign-out', async () => {

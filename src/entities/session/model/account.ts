@@ -7,6 +7,7 @@ import {
 import {createRequiredContext} from '../../../shared/context';
 import type {Services} from '../../../shared/services';
 import {type AccountStorage, createAccountStorage} from './accountStorage';
+import type {SessionEndReason} from './sessionSlice';
 import {TokenManager} from './TokenManager';
 
 /** The signed-in user's resources on this device. Each sign-in creates a new one. */
@@ -17,18 +18,20 @@ export interface Account {
   storage: AccountStorage;
 }
 
-/** `onExpire` is called when the server rejects the refresh token. */
+/** `onEnd` is called when the session expires or the account is deleted. */
 export function createAccount(
   userId: string,
   {config, fetch, storage, tokenStorage}: Services,
-  onExpire: () => void,
+  onEnd: (reason: SessionEndReason) => void,
 ): Account {
   const transport = createTransport(fetch);
+  const accountStorage = createAccountStorage(storage, userId);
   const tokenManager = new TokenManager({
     userId,
     tokenStorage,
+    accountStorage,
     publicApi: createApiClient(config.apiUrl, transport),
-    onExpire,
+    onEnd,
   });
   return {
     userId,
@@ -37,7 +40,7 @@ export function createAccount(
       addAuthorization(transport, tokenManager),
     ),
     tokenManager,
-    storage: createAccountStorage(storage, userId),
+    storage: accountStorage,
   };
 }
 

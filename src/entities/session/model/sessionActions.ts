@@ -19,7 +19,7 @@ export function useRestoreSession(): void {
         dispatch(
           tokens
             ? sessionStarted({userId: tokens.userId})
-            : sessionEnded({hasExpired: false}),
+            : sessionEnded({reason: null}),
         ),
       );
   }, [dispatch, tokenStorage]);
@@ -43,6 +43,6 @@ export function useEndSession(): () => Promise<void> {
   const dispatch = useDispatch();
   return useCallback(async () => {
     await tokenManager.revokeTokens();
-    dispatch(sessionEnded({hasExpired: false}));
+    dispatch(sessionEnded({reason: null}));
   }, [dispatch, tokenManager]);
 }

@@ -1,8 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+export type SessionEndReason = 'expired' | 'deleted';
+
 export type Session =
   | {status: 'restoring'}
-  | {status: 'signedOut'; reason: 'expired' | 'deleted' | null}
+  | {status: 'signedOut'; reason: SessionEndReason | null}
   | {status: 'signedIn'; userId: string};
 
 /** Tokens stay out of this state: they are in the keychain and the token manager. */
@@ -16,22 +18,17 @@ export const sessionSlice = createSlice({
     }),
     sessionEnded: (
       _,
-      action: PayloadAction<{hasExpired: boolean}>,
+      action: PayloadAction<{reason: SessionEndReason | null}>,
     ): Session => ({
       status: 'signedOut',
-      reason: action.payload.hasExpired ? 'expired' : null,
+      reason: action.payload.reason,
     }),
-    /** Follows `sessionEnded` once the account is known to be deleted. */
-    accountDeleted: (session): Session =>
-      session.status === 'signedOut'
-        ? {...session, reason: 'deleted'}
-        : session,
   },
   selectors: {
     selectSession: session => session,
   },
 });
 
-export const {sessionStarted, sessionEnded, accountDeleted} =
+export const {sessionStarted, sessionEnded} =
   sessionSlice.actions;
 export const {selectSession} = sessionSlice.selectors;

@@ -148,6 +148,17 @@ it('does not mistake an expired session for a deletion', async () => {
   expect(await listDeviceKeys(environment)).toContain(getCacheKey(environment));
 });
 
+it('erases an account that was deleted on another device', async () => {
+  const environment = await renderSettings();
+  await advanceTime(LATE_WRITE_TIME_MS);
+  screen.unmount();
+  environment.api.state.accounts.length = 0;
+
+  await renderFeed(environment);
+
+  expect(await listDeviceKeys(environment)).toEqual([]);
+});
+
 describe('when the response is lost', () => {
   async function deleteAndDisconnect() {
     const environment = await openSheet();

@@ -1,16 +1,11 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 
-import {
-  accountDeleted,
-  useAccount,
-  useEndSession,
-} from '../../../entities/session';
+import {useAccount} from '../../../entities/session';
+import {invalidateCurrentUser} from '../../../entities/user';
 import {joinSentences} from '../../../shared/format';
 import {ConfirmSheet, describeFailure} from '../../../shared/ui';
-import {deleteAccount} from '../model/deletion';
 import {DeletionNotes} from './DeletionNotes';
 import {LossList} from './LossList';
 
@@ -24,15 +19,15 @@ export function DeleteAccountSheet({
   onDismiss,
 }: DeleteAccountSheetProps): ReactElement {
   const {t} = useTranslation();
-  const account = useAccount();
-  const endSession = useEndSession();
-  const dispatch = useDispatch();
+  const {api, tokenManager} = useAccount();
+  const queryClient = useQueryClient();
   const deletion = useMutation({
     mutationFn: async () => {
-      await deleteAccount(account);
-      // This rejects if another request's 401 has ended the session first.
-      await endSession().finally(() => dispatch(accountDeleted()));
+      await api.DELETE('/me');
+      await tokenManager.eraseAccount();
     },
+    // If only the response was lost, the refetch ends in `account_deleted`, which erases the account.
+    onError: () => invalidateCurrentUser(queryClient),
   });
   const failure = deletion.error && describeFailure(t, deletion.error);
 

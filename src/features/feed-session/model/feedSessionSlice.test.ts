@@ -172,7 +172,7 @@ it('ignores the page of an earlier request', () => {
 it('is reset when the session ends', () => {
   const {dispatch, getState} = createLoadedStore();
 
-  dispatch(sessionEnded({hasExpired: false}));
+  dispatch(sessionEnded({reason: null}));
 
   expect(getState().feedSession).toEqual(feedSessionSlice.getInitialState());
 });
