@@ -31,7 +31,9 @@ function updateRankChanges(
     return;
   }
   for (const {displayName, rank} of listEntries(guild, category)) {
-    const previous = previousEntries.find(entry => entry.displayName === displayName);
+    const previous = previousEntries.find(
+      entry => entry.displayName === displayName,
+    );
     const standing = getGuildMember(guild, displayName).standings[category];
     if (previous && standing) {
       standing.rankChange = (previous.rankChange ?? 0) + previous.rank - rank;

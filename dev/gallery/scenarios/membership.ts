@@ -89,8 +89,18 @@ const appScenarios: AppScenario[] = [
     setUp: ({services}) => {
       const currencyCode = 'IDR';
       services.billing.getProducts = async () => [
-        {id: 'monthly', price: 149e3, currencyCode, displayPrice: 'IDR 149,000'},
-        {id: 'yearly', price: 12e5, currencyCode, displayPrice: 'IDR 1,200,000'},
+        {
+          id: 'monthly',
+          price: 149e3,
+          currencyCode,
+          displayPrice: 'IDR 149,000',
+        },
+        {
+          id: 'yearly',
+          price: 12e5,
+          currencyCode,
+          displayPrice: 'IDR 1,200,000',
+        },
       ];
     },
   },

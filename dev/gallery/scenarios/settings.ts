@@ -1,4 +1,8 @@
-import {addSampleGuild, LONGEST_DISPLAY_NAME, sampleGuilds} from '../../samples/guilds';
+import {
+  addSampleGuild,
+  LONGEST_DISPLAY_NAME,
+  sampleGuilds,
+} from '../../samples/guilds';
 import type {TestEnvironment} from '../../testing/environment';
 import {createRootState} from '../../testing/navigationStates';
 import {
@@ -91,7 +95,12 @@ const appScenarios: AppScenario[] = [
     setUp: ({api}) => api.refuseRoute('POST /me/export', 'rate_limited'),
     steps: [pressExport],
   },
-  {name: 'settings/delete', setUp: environment => sampleGuilds.forEach(guild => addSampleGuild(environment, guild)), steps: [pressDelete]},
+  {
+    name: 'settings/delete',
+    setUp: environment =>
+      sampleGuilds.forEach(guild => addSampleGuild(environment, guild)),
+    steps: [pressDelete],
+  },
   {
     name: 'settings/delete-done',
     steps: [

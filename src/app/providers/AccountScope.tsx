@@ -29,9 +29,7 @@ export function AccountScope({
   const services = useServices();
   const dispatch = useDispatch();
   const [account] = useState(() =>
-    createAccount(userId, services, reason =>
-      dispatch(sessionEnded({reason})),
-    ),
+    createAccount(userId, services, reason => dispatch(sessionEnded({reason}))),
   );
   const [serverClock] = useState(createServerClock);
   const [queryClient] = useState(createQueryClient);

@@ -10,8 +10,4 @@ export {
   useRestoreSession,
   useStartSession,
 } from './model/sessionActions';
-export {
-  selectSession,
-  sessionEnded,
-  sessionSlice,
-} from './model/sessionSlice';
+export {selectSession, sessionEnded, sessionSlice} from './model/sessionSlice';

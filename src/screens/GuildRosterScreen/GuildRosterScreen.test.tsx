@@ -92,5 +92,5 @@ it('gives the successor the owner’s controls when the owner leaves', async () 
 it('shows nothing of a guild that the user is not in', async () => {
   await renderRoster({tomasz: null});
 
-  expect(screen.getByText('You’re no longer in this guild')).toBeOnTheScreen();
+  expect(screen.getByText('You’re not in this guild')).toBeOnTheScreen();
 });

@@ -18,7 +18,8 @@ export function RenameGuildScreen({
   const savedName = useGuildQuery(guildId).data?.name;
   // After a lost response, the refetched guild shows that the request succeeded.
   const isRenamed =
-    renaming.isSuccess || (renaming.isError && savedName === renaming.variables);
+    renaming.isSuccess ||
+    (renaming.isError && savedName === renaming.variables);
 
   useEffect(() => {
     if (isRenamed) {

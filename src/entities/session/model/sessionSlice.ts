@@ -29,6 +29,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {sessionStarted, sessionEnded} =
-  sessionSlice.actions;
+export const {sessionStarted, sessionEnded} = sessionSlice.actions;
 export const {selectSession} = sessionSlice.selectors;

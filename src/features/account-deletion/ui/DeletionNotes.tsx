@@ -17,7 +17,9 @@ export function DeletionNotes(): ReactElement {
   return (
     <View>
       <Text variant="small" color="textSecondary" align="center">
-        {isMember ? guildNote : `${guildNote} ${t('settings.deletion.billingNote')}`}
+        {isMember
+          ? guildNote
+          : `${guildNote} ${t('settings.deletion.billingNote')}`}
       </Text>
       {isMember && (
         <Notice

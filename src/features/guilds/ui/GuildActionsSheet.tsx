@@ -48,7 +48,11 @@ export function GuildActionsSheet({
       <View style={styles.invitation}>
         <GuildHeading guild={guild} isOwner={isOwner} />
         {isCodeNew && (
-          <Notice tone="success" title={t('guilds.regenerate.doneTitle')} message={t('guilds.regenerate.doneMessage')} />
+          <Notice
+            tone="success"
+            title={t('guilds.regenerate.doneTitle')}
+            message={t('guilds.regenerate.doneMessage')}
+          />
         )}
         <CodeDisplay code={guild.code} label={t('guilds.codeLabel')} />
         <ShareCodeButton guild={guild} />

@@ -51,7 +51,11 @@ export function PlanOption({
         color={isSelected ? 'primaryText' : 'borderStrong'}
       />
       <View style={styles.columns}>
-        <View style={[styles.description, {flexBasis: MIN_DESCRIPTION_WIDTH * fontScale}]}>
+        <View
+          style={[
+            styles.description,
+            {flexBasis: MIN_DESCRIPTION_WIDTH * fontScale},
+          ]}>
           <View style={styles.heading}>
             <Text variant="strong">{name}</Text>
             {badge && <Pill label={badge} tone="successSolid" size="small" />}

@@ -4,7 +4,11 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_GUILD_MEMBERS} from '../../../entities/guild';
-import {ShareCodeButton, useGuildNavigation, useStrongestCategory} from '../../../features/guilds';
+import {
+  ShareCodeButton,
+  useGuildNavigation,
+  useStrongestCategory,
+} from '../../../features/guilds';
 import type {Guild} from '../../../shared/api';
 import {spacing} from '../../../shared/theme';
 import {Button, CodeDisplay, Text} from '../../../shared/ui';

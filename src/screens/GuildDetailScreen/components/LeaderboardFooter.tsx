@@ -3,7 +3,11 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Footnote, RowsSkeleton, ShareCodeButton} from '../../../features/guilds';
+import {
+  Footnote,
+  RowsSkeleton,
+  ShareCodeButton,
+} from '../../../features/guilds';
 import {PlayCategoryButton} from '../../../features/play-category';
 import type {Category, Guild, LeaderboardEntry} from '../../../shared/api';
 import {spacing} from '../../../shared/theme';
@@ -39,7 +43,10 @@ export function LeaderboardFooter({
     <View
       style={[
         styles.footer,
-        isBelowRows && {marginTop: spacing.md, marginBottom: pinnedRowHeight + spacing.sm},
+        isBelowRows && {
+          marginTop: spacing.md,
+          marginBottom: pinnedRowHeight + spacing.sm,
+        },
       ]}>
       {entries.length === 0 && (
         <PromptCard
@@ -115,4 +122,3 @@ function GuildLinks({guild}: {guild: Guild}): ReactElement {
     </ListGroup>
   );
 }
-

@@ -56,11 +56,15 @@ export function LeaderboardList({
         keyExtractor={entry => entry.userId}
         renderItem={({item: entry, index}) => (
           // An entry that has left the podium slides down from it.
-          <Entrance fromOffsetY={-sizes.row} isAnimated={isOnPodium(previousEntries, entry.userId)}><LeaderboardRow
-            entry={entry}
-            isFirst={index === 0}
-            isLast={index === rows.length - 1}
-          /></Entrance>
+          <Entrance
+            fromOffsetY={-sizes.row}
+            isAnimated={isOnPodium(previousEntries, entry.userId)}>
+            <LeaderboardRow
+              entry={entry}
+              isFirst={index === 0}
+              isLast={index === rows.length - 1}
+            />
+          </Entrance>
         )}
         ListHeaderComponent={
           <View onLayout={locator.handleHeaderLayout}>

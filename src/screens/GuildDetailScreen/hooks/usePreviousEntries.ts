@@ -7,7 +7,9 @@ export function usePreviousEntries(
   entries: LeaderboardEntry[] | undefined,
 ): LeaderboardEntry[] {
   const [latestEntries, setLatestEntries] = useState(entries);
-  const [previousEntries, setPreviousEntries] = useState<LeaderboardEntry[]>([]);
+  const [previousEntries, setPreviousEntries] = useState<LeaderboardEntry[]>(
+    [],
+  );
   if (entries !== latestEntries) {
     setPreviousEntries(latestEntries ?? []);
     setLatestEntries(entries);

@@ -20,7 +20,10 @@ export function getPodiumSlots(entries: LeaderboardEntry[]): PodiumSlot[] {
   });
 }
 
-export function isOnPodium(entries: LeaderboardEntry[], userId: string): boolean {
+export function isOnPodium(
+  entries: LeaderboardEntry[],
+  userId: string,
+): boolean {
   return getPodiumSlots(entries).some(({entry}) => entry?.userId === userId);
 }
 

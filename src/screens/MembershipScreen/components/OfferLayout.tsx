@@ -38,12 +38,14 @@ export function OfferLayout({
       <View style={styles.rayOrigin}>
         <Rays radius={isCompact ? 150 : 230} />
       </View>
-      <View style={styles.navBar}><NavBar
-        leading="close"
-        onLeadingPress={navigation.goBack}
-        trailing={isCompact && secondaryAction}
-        isOnStage
-      /></View>
+      <View style={styles.navBar}>
+        <NavBar
+          leading="close"
+          onLeadingPress={navigation.goBack}
+          trailing={isCompact && secondaryAction}
+          isOnStage
+        />
+      </View>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <OfferHero hasBenefits={hasBenefits} />
         <View style={styles.panel}>
