@@ -15,7 +15,7 @@ export function LinkedSubscription({
   const {t} = useTranslation();
   return (
     <OfferLayout
-      hasBenefits={false}
+      hasBenefits={!problem}
       action={
         <Button
           kind="secondary"

@@ -60,9 +60,9 @@ export const guilds = {
   },
   join: {
     title: 'Join a guild',
-    message: 'Enter the guild’s 6-character code.',
+    message: 'Enter the 6-character code.',
     invitedMessage: 'Your invitation’s code is filled in.',
-    privacyNote: 'Its members will see your ratings.',
+    privacyNote: 'The guild will see your ratings.',
     submit: 'Join guild',
     joined: 'You’re in {{name}}',
   },

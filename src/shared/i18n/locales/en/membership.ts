@@ -82,7 +82,7 @@ export const membership = {
   linked: {
     title: 'Linked to another account',
     message:
-      'This phone’s subscription belongs to another Witmark account. Sign in to that one, or switch to a different store account.',
+      'This phone’s subscription belongs to another Witmark account. Sign in to that one, or switch store accounts.',
   },
   unconfirmed: {
     title: 'Paid, not yet confirmed',
