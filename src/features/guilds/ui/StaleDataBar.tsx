@@ -52,6 +52,7 @@ const useStyleSheet = defineStyles(({colors, gutter, sizes, spacing}) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingHorizontal: gutter,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.warningSoft,
   },
   message: {flexShrink: 1},
