@@ -11,15 +11,12 @@ import {
   type TestEnvironment,
   type TestEnvironmentOptions,
 } from './environment';
-import {advanceTime, renderApp} from './renderApp';
+import {pressControl} from './interactions';
+import {advanceTime, flushRequests, renderApp, setOnline} from './renderApp';
 
 export const PAGE_HEIGHT = 600;
 
-/** Long enough for the in-memory API and storage to respond. */
-const RESPONSE_TIME_MS = 20;
 const OPENING_TIME_MS = 500;
-/** The query cache is persisted at most once a second. */
-const PERSIST_TIME_MS = 1_100;
 
 /** A returning player whose feed holds numbered questions. */
 export function createFeedEnvironment({
@@ -31,29 +28,8 @@ export function createFeedEnvironment({
   return environment;
 }
 
-/** Lets requests, and the requests that their renders start, complete. */
-export async function flushRequests(): Promise<void> {
-  for (let roundTrip = 0; roundTrip < 3; roundTrip++) {
-    await advanceTime(RESPONSE_TIME_MS);
-  }
-}
-
 export async function renderFeed(environment: TestEnvironment): Promise<void> {
   await renderApp(environment);
-  await flushRequests();
-}
-
-export async function restartApp(environment: TestEnvironment): Promise<void> {
-  await advanceTime(PERSIST_TIME_MS);
-  screen.unmount();
-  await renderFeed(environment);
-}
-
-export async function setOnline(
-  {services}: TestEnvironment,
-  isOnline: boolean,
-): Promise<void> {
-  await act(async () => services.network.setOnline(isOnline));
   await flushRequests();
 }
 
@@ -106,14 +82,6 @@ export async function doubleTapCard(): Promise<void> {
 export async function openCard(): Promise<void> {
   await doubleTapCard();
   await advanceTime(OPENING_TIME_MS);
-}
-
-export async function pressControl(
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'tab' = 'button',
-): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole(role, {name})));
-  await flushRequests();
 }
 
 export async function answerCard(option = 'Right'): Promise<void> {

@@ -4,10 +4,9 @@ import {act, screen} from '@testing-library/react-native';
 import type {GuildRecord} from '../api/guilds';
 import {addSampleGuild, quizClub} from '../samples/guilds';
 import {createTestEnvironment, type TestEnvironment} from './environment';
-import {flushRequests} from './feed';
+import {advanceTime, flushRequests, renderApp} from './renderApp';
 import {createGuildDetailState} from './guildNavigationStates';
 import {createRootState} from './navigationStates';
-import {advanceTime, renderApp} from './renderApp';
 
 /** Longer than the pause between live refetches, and than the first reconnect delay. */
 const LIVE_UPDATE_TIME_MS = 1_100;

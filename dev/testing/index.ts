@@ -1,3 +1,4 @@
 export * from './environment';
+export * from './interactions';
 export * from './navigationStates';
 export * from './renderApp';

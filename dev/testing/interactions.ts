@@ -1,17 +1,25 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {advanceTime} from './renderApp';
+import {flushRequests} from './renderApp';
 
-/** Long enough for the in-memory API to respond and React Query to notify. */
-const RESPONSE_TIME_MS = 50;
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', {name}));
-  await advanceTime(RESPONSE_TIME_MS);
+export async function pressControl(
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'tab' = 'button',
+): Promise<void> {
+  const control = await screen.findByRole(role, {name});
+  await act(async () => fireEvent.press(control));
+  await flushRequests();
 }
 
 /** Replaces the text of the field with this accessibility label. */
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(RESPONSE_TIME_MS);
+  await flushRequests();
+}
+
+/** Pulls the visible CollapsingHeaderScreen, and waits for the responses. */
+export async function pullToRefresh(): Promise<void> {
+  const {refreshControl} = screen.getByTestId('screen-scroll-view').props;
+  act(() => refreshControl.props.onRefresh());
+  await flushRequests();
 }

@@ -1,7 +1,6 @@
 import {createTestEnvironment, type TestEnvironment} from './environment';
-import {flushRequests} from './feed';
+import {flushRequests, renderApp} from './renderApp';
 import {createRootState} from './navigationStates';
-import {renderApp} from './renderApp';
 
 export const BUY_YEARLY = 'Buy yearly for $29.99';
 

@@ -1,7 +1,6 @@
 import {createTestEnvironment, type TestEnvironment} from './environment';
-import {flushRequests} from './feed';
+import {flushRequests, renderApp} from './renderApp';
 import {createRootState} from './navigationStates';
-import {renderApp, setAppState} from './renderApp';
 
 export async function renderSettings(
   environment = createTestEnvironment(),
@@ -9,10 +8,4 @@ export async function renderSettings(
   await renderApp(environment, createRootState({name: 'Settings'}));
   await flushRequests();
   return environment;
-}
-
-export async function returnFromBackground(): Promise<void> {
-  await setAppState('background');
-  await setAppState('active');
-  await flushRequests();
 }

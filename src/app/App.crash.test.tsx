@@ -1,13 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressControl, setOnline} from '../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
   doubleTapCard,
   listRatedTopics,
-  pressControl,
   renderFeed,
-  setOnline,
   swipeUp,
 } from '../../dev/testing/feed';
 

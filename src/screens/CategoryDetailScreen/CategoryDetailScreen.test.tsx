@@ -6,11 +6,11 @@ import {
   advanceTime,
   createProfileTabState,
   createTestEnvironment,
+  flushRequests,
+  pressControl,
   renderApp,
   type TestEnvironment,
 } from '../../../dev/testing';
-import {flushRequests} from '../../../dev/testing/feed';
-import {pressButton} from '../../../dev/testing/interactions';
 import {
   type Category,
   type PastAttempt,
@@ -112,7 +112,7 @@ it('invites a first answer in an unrated subject', async () => {
 it('opens the feed filtered to the subject', async () => {
   await renderCategory('history');
 
-  await pressButton('Play this subject');
+  await pressControl('Play this subject');
 
   expect(environment.api.listRequests('GET /feed').at(-1)?.query).toMatchObject(
     {category: 'history'},
@@ -122,7 +122,7 @@ it('opens the feed filtered to the subject', async () => {
 it('opens the progress report', async () => {
   await renderCategory('history');
 
-  await pressButton('Did studying work?');
+  await pressControl('Did studying work?');
 
   expect(
     await screen.findByText('When did you start studying?'),
@@ -137,7 +137,7 @@ it('recovers from a timeout with Retry', async () => {
   await advanceTime(REQUEST_TIMEOUT_MS);
   restoreRoute();
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Rating history')).toBeOnTheScreen();
 });

@@ -3,10 +3,11 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {
   createRootState,
   createTestEnvironment,
+  fillField,
+  flushRequests,
+  pressControl,
   renderApp,
 } from '../../../dev/testing';
-import {flushRequests, pressControl} from '../../../dev/testing/feed';
-import {fillField} from '../../../dev/testing/interactions';
 
 async function typeName(name: string) {
   const environment = createTestEnvironment();

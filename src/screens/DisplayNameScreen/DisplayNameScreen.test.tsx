@@ -1,7 +1,11 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {createTestEnvironment, renderApp} from '../../../dev/testing';
-import {fillField, pressButton} from '../../../dev/testing/interactions';
+import {
+  createTestEnvironment,
+  fillField,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing';
 
 const NAME_ROUTE = 'POST /me/display-name';
 
@@ -15,7 +19,7 @@ async function openNameScreen() {
 
 async function submitName(name: string) {
   await fillField('Display name', name);
-  await pressButton('Continue');
+  await pressControl('Continue');
 }
 
 it('opens the feed once the name is saved', async () => {
@@ -87,7 +91,7 @@ it('retries the same name after a failure', async () => {
   await submitName('maya');
   restoreRoute();
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(account.user.displayName).toBe('maya');
 });
@@ -95,7 +99,7 @@ it('retries the same name after a failure', async () => {
 it('signs out on Back, so that another account can be used', async () => {
   await openNameScreen();
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Continue with e-mail')).toBeOnTheScreen();
 });
@@ -106,7 +110,7 @@ it('reports a keychain failure on Back', async () => {
     .spyOn(services.tokenStorage, 'clear')
     .mockRejectedValue(new Error('keychain is locked'));
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText(/couldn’t sign you out/)).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import {screen} from '@testing-library/react-native';
 import {
   createRootState,
   createTestEnvironment,
+  fillField,
+  pressControl,
   renderApp,
 } from '../../../dev/testing';
-import {fillField, pressButton} from '../../../dev/testing/interactions';
 
 async function editName(name: string) {
   const environment = createTestEnvironment();
@@ -24,7 +25,7 @@ it('cannot save an unchanged name', async () => {
 it('saves a new name and closes', async () => {
   const {account} = await editName('maya_r');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(account.user.displayName).toBe('maya_r');
   expect(
@@ -35,8 +36,8 @@ it('saves a new name and closes', async () => {
 it('keeps an unsaved name when the user declines to discard it', async () => {
   await editName('maya_r');
 
-  await pressButton('Back');
-  await pressButton('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('maya_r');
 });
@@ -44,8 +45,8 @@ it('keeps an unsaved name when the user declines to discard it', async () => {
 it('closes without saving when the user discards the name', async () => {
   const {account} = await editName('maya_r');
 
-  await pressButton('Back');
-  await pressButton('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
 
   expect(account.user.displayName).toBe('maya_k');
   expect(

@@ -4,9 +4,10 @@ import {EMAIL_CODE} from '../../../dev/api';
 import {
   advanceTime,
   createTestEnvironment,
+  fillField,
+  pressControl,
   renderApp,
 } from '../../../dev/testing';
-import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {REQUEST_TIMEOUT_MS} from '../../shared/api';
 
 const VERIFY_ROUTE = 'POST /auth/email/verify';
@@ -16,9 +17,9 @@ const WRONG_CODE = '111111';
 async function openCodeScreen(address = 'maya@example.com') {
   const environment = createTestEnvironment({isSignedIn: false});
   await renderApp(environment);
-  await pressButton('Continue with e-mail');
+  await pressControl('Continue with e-mail');
   await fillField('E-mail address', address);
-  await pressButton('Send code');
+  await pressControl('Send code');
   return environment;
 }
 
@@ -88,7 +89,7 @@ it('retries the same code after a timeout', async () => {
   await advanceTime(REQUEST_TIMEOUT_MS);
   restoreRoute();
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Pick your name')).toBeOnTheScreen();
 });
@@ -97,7 +98,7 @@ it('starts over after sending a new code', async () => {
   await openCodeScreen();
   await fillField(CODE_LABEL, WRONG_CODE);
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   expect(screen.getByText('A new code is on its way.')).toBeOnTheScreen();
   expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('');
@@ -107,7 +108,7 @@ it('reports a new code that could not be sent', async () => {
   const {api} = await openCodeScreen();
   api.refuseRoute('POST /auth/email/start', 'rate_limited');
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Too many tries/);
 });

@@ -3,9 +3,10 @@ import {screen} from '@testing-library/react-native';
 import {
   advanceTime,
   createTestEnvironment,
+  fillField,
+  pressControl,
   renderApp,
 } from '../../../dev/testing';
-import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {REQUEST_TIMEOUT_MS} from '../../shared/api';
 
 const START_ROUTE = 'POST /auth/email/start';
@@ -13,13 +14,13 @@ const START_ROUTE = 'POST /auth/email/start';
 async function openEmailScreen() {
   const environment = createTestEnvironment({isSignedIn: false});
   await renderApp(environment);
-  await pressButton('Continue with e-mail');
+  await pressControl('Continue with e-mail');
   return environment;
 }
 
 async function submitAddress(address = 'maya@example.com') {
   await fillField('E-mail address', address);
-  await pressButton('Send code');
+  await pressControl('Send code');
 }
 
 it('sends a code to the trimmed address', async () => {
@@ -82,7 +83,7 @@ it('retries the same address after a timeout', async () => {
   await advanceTime(REQUEST_TIMEOUT_MS);
   restoreRoute();
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Check your e-mail')).toBeOnTheScreen();
 });

@@ -2,21 +2,23 @@ import {screen} from '@testing-library/react-native';
 
 import {issueTokens} from '../../../dev/api';
 import {createAttempt} from '../../../dev/api/play';
-import {advanceTime} from '../../../dev/testing';
+import {
+  advanceTime,
+  flushRequests,
+  pressControl,
+  restartApp,
+  setOnline,
+} from '../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
   doubleTapCard,
-  flushRequests,
   listRatedTopics,
   openCard,
   playCards,
-  pressControl,
   queryClosedCard,
   renderFeed,
   renderOfflineFeed,
-  restartApp,
-  setOnline,
   swipeUp,
 } from '../../../dev/testing/feed';
 

@@ -1,14 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {createReview, setNewRemainingCount} from '../../../dev/api/play';
+import {pressControl, setOnline} from '../../../dev/testing';
 import {
   createFeedEnvironment,
   playCards,
-  pressControl,
   queryClosedCard,
   renderFeed,
   renderOfflineFeed,
-  setOnline,
   swipeDown,
 } from '../../../dev/testing/feed';
 

@@ -1,16 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {advanceTime} from '../../../dev/testing';
+import {advanceTime, flushRequests, pressControl} from '../../../dev/testing';
 import {
   createFeedEnvironment,
   doubleTapCard,
   dragFeed,
-  flushRequests,
   listRatedTopics,
   openCard,
   PAGE_HEIGHT,
   playCards,
-  pressControl,
   queryClosedCard,
   renderFeed,
   swipeDown,

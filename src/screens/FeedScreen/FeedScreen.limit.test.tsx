@@ -1,19 +1,22 @@
 import {screen} from '@testing-library/react-native';
 
 import {createReview, setNewRemainingCount} from '../../../dev/api/play';
-import {advanceTime, setAppState} from '../../../dev/testing';
+import {
+  advanceTime,
+  flushRequests,
+  pressControl,
+  restartApp,
+  setAppState,
+  setOnline,
+} from '../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
-  flushRequests,
   listRatedTopics,
   openCard,
   playCards,
-  pressControl,
   queryClosedCard,
   renderFeed,
-  restartApp,
-  setOnline,
   swipeDown,
   swipeUp,
 } from '../../../dev/testing/feed';

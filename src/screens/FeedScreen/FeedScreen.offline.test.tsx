@@ -1,20 +1,22 @@
 import {screen} from '@testing-library/react-native';
 
 import {setNewRemainingCount} from '../../../dev/api/play';
-import {advanceTime} from '../../../dev/testing';
+import {
+  advanceTime,
+  flushRequests,
+  pressControl,
+  restartApp,
+  setOnline,
+} from '../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
-  flushRequests,
   listRatedTopics,
   openCard,
   playCards,
-  pressControl,
   queryClosedCard,
   renderFeed,
   renderOfflineFeed,
-  restartApp,
-  setOnline,
   swipeDown,
   swipeUp,
 } from '../../../dev/testing/feed';

@@ -1,11 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime} from '../../../dev/testing';
+import {advanceTime, pressControl} from '../../../dev/testing';
 import {
   createFeedEnvironment,
   openCard,
   playCards,
-  pressControl,
   queryClosedCard,
   renderFeed,
   swipeUp,

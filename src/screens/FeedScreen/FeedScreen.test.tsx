@@ -1,17 +1,15 @@
 import {screen} from '@testing-library/react-native';
 
 import {createReview} from '../../../dev/api/play';
-import {advanceTime} from '../../../dev/testing';
+import {advanceTime, pressControl, restartApp} from '../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
   listRatedTopics,
   openCard,
   playCards,
-  pressControl,
   queryClosedCard,
   renderFeed,
-  restartApp,
   swipeUp,
 } from '../../../dev/testing/feed';
 import {REQUEST_TIMEOUT_MS} from '../../shared/api';

@@ -5,7 +5,7 @@ import {
   createMathematicsGuild,
   longestGuild,
 } from '../../../dev/samples/guilds';
-import {pressControl} from '../../../dev/testing/feed';
+import {pressControl} from '../../../dev/testing';
 import {changeServer, renderGuildScreen} from '../../../dev/testing/guilds';
 
 function renderCoverage(

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/feed';
+import {pressControl} from '../../../dev/testing';
 import {renderGuildScreen} from '../../../dev/testing/guilds';
 
 it('shares the code and the link', async () => {

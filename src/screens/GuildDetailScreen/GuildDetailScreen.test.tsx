@@ -5,7 +5,7 @@ import {
   createFullGuild,
   createMathematicsGuild,
 } from '../../../dev/samples/guilds';
-import {pressControl, setOnline} from '../../../dev/testing/feed';
+import {pressControl, setOnline} from '../../../dev/testing';
 import {
   changeServer,
   createGuildEnvironment,

@@ -4,8 +4,7 @@ import {
   addSampleGuild,
   createMathematicsGuild,
 } from '../../../dev/samples/guilds';
-import {createGuildsTabState} from '../../../dev/testing';
-import {pressControl} from '../../../dev/testing/feed';
+import {createGuildsTabState, pressControl} from '../../../dev/testing';
 import {createGuildEnvironment, renderGuild} from '../../../dev/testing/guilds';
 
 const QUIZ_CLUB = 'Tuesday Quiz Club. 14 members. Owner. 1st in Technology';

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {removeGuildMember} from '../../../dev/api/guilds';
 import {getGuildMember} from '../../../dev/samples/guildChanges';
 import {createMathematicsGuild} from '../../../dev/samples/guilds';
-import {pressControl} from '../../../dev/testing/feed';
+import {pressControl} from '../../../dev/testing';
 import {changeServer, renderGuildScreen} from '../../../dev/testing/guilds';
 
 const REMOVAL_ROUTE = 'DELETE /guilds/{guildId}/members/{userId}';

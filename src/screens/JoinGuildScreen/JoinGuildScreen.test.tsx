@@ -3,15 +3,13 @@ import {screen} from '@testing-library/react-native';
 import {removeGuildMember} from '../../../dev/api/guilds';
 import {createMathematicsGuild} from '../../../dev/samples/guilds';
 import {addSampleProfile} from '../../../dev/samples/profile';
-import {createRootState} from '../../../dev/testing';
-import {pressControl} from '../../../dev/testing/feed';
+import {createRootState, fillField, pressControl} from '../../../dev/testing';
 import {createGuildDetailState} from '../../../dev/testing/guildNavigationStates';
 import {
   changeServer,
   createGuildEnvironment,
   renderGuild,
 } from '../../../dev/testing/guilds';
-import {fillField} from '../../../dev/testing/interactions';
 
 async function enterCode(text: string) {
   const environment = await renderGuild(

@@ -1,8 +1,11 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-import {createTestEnvironment} from '../../../dev/testing';
-import {pressControl, setOnline} from '../../../dev/testing/feed';
+import {
+  createTestEnvironment,
+  pressControl,
+  setOnline,
+} from '../../../dev/testing';
 import {BUY_YEARLY, openMembership} from '../../../dev/testing/membership';
 
 const activeMember = {

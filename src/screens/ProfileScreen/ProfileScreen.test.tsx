@@ -9,19 +9,18 @@ import {
   advanceTime,
   createProfileTabState,
   createTestEnvironment,
+  flushRequests,
+  pressControl,
+  pullToRefresh,
   renderApp,
+  setOnline,
   type TestEnvironment,
 } from '../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
-  flushRequests,
-  pressControl,
   renderFeed,
-  setOnline,
 } from '../../../dev/testing/feed';
-import {pressButton} from '../../../dev/testing/interactions';
-import {pullToRefresh} from '../../../dev/testing/pullToRefresh';
 
 const HISTORY_ROW = 'History. 1,262. Medium. 46 answered';
 
@@ -46,7 +45,7 @@ describe('a fresh account', () => {
   });
 
   it('leads from the blank radar to the feed', async () => {
-    await pressButton(/A blank sheet/);
+    await pressControl(/A blank sheet/);
 
     expect(screen.getByRole('tab', {name: 'Feed'})).toBeSelected();
   });
@@ -105,7 +104,7 @@ describe('an account with ratings', () => {
   it('opens a subject from its row', async () => {
     await renderProfile();
 
-    await pressButton(HISTORY_ROW);
+    await pressControl(HISTORY_ROW);
 
     expect(await screen.findByText('Rating history')).toBeOnTheScreen();
   });
@@ -155,7 +154,7 @@ describe('an account with ratings', () => {
     await renderProfile();
     restoreRoute();
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByLabelText(HISTORY_ROW)).toBeOnTheScreen();
   });
@@ -186,7 +185,7 @@ describe('an account with ratings', () => {
   it('opens the calendar from the streak', async () => {
     await renderProfile();
 
-    await pressButton('12-day streak. Today is done');
+    await pressControl('12-day streak. Today is done');
 
     expect(
       screen.getByLabelText(
@@ -198,9 +197,9 @@ describe('an account with ratings', () => {
   it('leads from an incomplete day to the feed', async () => {
     environment.account.ratings.streak = createSampleStreak(false);
     await renderProfile();
-    await pressButton(/11-day streak/);
+    await pressControl(/11-day streak/);
 
-    await pressButton('Play today’s challenge');
+    await pressControl('Play today’s challenge');
 
     expect(screen.getByRole('tab', {name: 'Feed'})).toBeSelected();
   });
@@ -214,7 +213,7 @@ describe('an account with ratings', () => {
     await screen.findByText('We couldn’t load your streak');
     restoreRoute();
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('12-day streak')).toBeOnTheScreen();
   });

@@ -10,11 +10,12 @@ import {
 import {
   createRootState,
   createTestEnvironment,
+  fillField,
+  flushRequests,
+  pressControl,
   renderApp,
   type TestEnvironment,
 } from '../../../dev/testing';
-import {flushRequests} from '../../../dev/testing/feed';
-import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {changeDeviceTimezone} from '../../../dev/testing/timezone';
 import type {Category, ProgressReport} from '../../shared/api';
 
@@ -32,7 +33,7 @@ function renderScreen(category: Category = 'medicine_and_health') {
 async function showReport(report: ProgressReport) {
   environment.account.ratings.reports.medicine_and_health = report;
   await renderScreen();
-  await pressButton(/A month ago/);
+  await pressControl(/A month ago/);
   await flushRequests();
 }
 
@@ -57,7 +58,7 @@ describe('the start date', () => {
   ])('%s requests the report since %s', async (choice, expectedDate) => {
     await renderScreen();
 
-    await pressButton(choice);
+    await pressControl(choice);
 
     expect(listRequestedDates()).toEqual([expectedDate]);
   });
@@ -66,7 +67,7 @@ describe('the start date', () => {
     changeDeviceTimezone('Pacific/Auckland');
     await renderScreen();
 
-    await pressButton(/I start tomorrow/);
+    await pressControl(/I start tomorrow/);
 
     expect(listRequestedDates()).toEqual(['2027-03-22']);
   });
@@ -74,10 +75,10 @@ describe('the start date', () => {
   it('can be changed in the date picker', async () => {
     await showReport(improvedReport);
 
-    await pressButton('Start date: Feb 18');
-    await pressButton('Pick a date');
+    await pressControl('Start date: Feb 18');
+    await pressControl('Pick a date');
     await fillField('Date', '2027-01-05');
-    await pressButton('Done');
+    await pressControl('Done');
 
     expect(listRequestedDates()).toEqual(['2027-02-18', '2027-01-05']);
   });
@@ -106,7 +107,7 @@ describe('the start date', () => {
     await renderScreen();
     environment.storage.isFull = true;
 
-    await pressButton(/A month ago/);
+    await pressControl(/A month ago/);
 
     expect(await screen.findByText('Improved')).toBeOnTheScreen();
     expect(screen.getByText(/couldn’t save this date/)).toBeOnTheScreen();
@@ -172,7 +173,7 @@ describe('when it is too early to tell', () => {
   it('offers a later date for answers missing before the date', async () => {
     await showReport(createEarlyReport(4, 30));
 
-    await pressButton('Pick a later date');
+    await pressControl('Pick a later date');
 
     expect(screen.getByLabelText('Date')).toHaveDisplayValue('2027-02-18');
   });
@@ -201,7 +202,7 @@ it('keeps the verdict when the topics fail to load', async () => {
 it('loads the report when the connection returns', async () => {
   await renderScreen();
   act(() => environment.services.network.setOnline(false));
-  await pressButton(/A month ago/);
+  await pressControl(/A month ago/);
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 
   act(() => environment.services.network.setOnline(true));

@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/feed';
+import {fillField, pressControl} from '../../../dev/testing';
 import {renderGuild, renderGuildScreen} from '../../../dev/testing/guilds';
-import {fillField} from '../../../dev/testing/interactions';
 
 it('starts with the current name, which cannot be saved', async () => {
   await renderGuildScreen('RenameGuild');

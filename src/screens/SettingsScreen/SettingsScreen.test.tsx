@@ -1,8 +1,10 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {createTestEnvironment} from '../../../dev/testing';
-import {pressControl} from '../../../dev/testing/feed';
-import {fillField} from '../../../dev/testing/interactions';
+import {
+  createTestEnvironment,
+  fillField,
+  pressControl,
+} from '../../../dev/testing';
 import {renderSettings} from '../../../dev/testing/settings';
 
 it('shows a new display name after it is saved', async () => {

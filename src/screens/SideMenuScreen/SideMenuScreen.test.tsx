@@ -4,16 +4,16 @@ import {addSampleProfile} from '../../../dev/samples/profile';
 import {
   createProfileTabState,
   createTestEnvironment,
+  pressControl,
   renderApp,
 } from '../../../dev/testing';
-import {pressButton} from '../../../dev/testing/interactions';
 import type {User} from '../../shared/api';
 
 async function openMenu(user: Partial<User> = {}) {
   const environment = createTestEnvironment({user});
   addSampleProfile(environment);
   await renderApp(environment, createProfileTabState());
-  await pressButton('Open menu');
+  await pressControl('Open menu');
 }
 
 it('shows the name and the level', async () => {

@@ -1,7 +1,10 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {createTestEnvironment, renderApp} from '../../../dev/testing';
-import {pressButton} from '../../../dev/testing/interactions';
+import {
+  createTestEnvironment,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing';
 
 const createSignedOutEnvironment = () =>
   createTestEnvironment({isSignedIn: false});
@@ -9,7 +12,7 @@ const createSignedOutEnvironment = () =>
 it('asks a new Apple account for a name', async () => {
   await renderApp(createSignedOutEnvironment());
 
-  await pressButton('Sign in with Apple');
+  await pressControl('Sign in with Apple');
 
   expect(await screen.findByText('Pick your name')).toBeOnTheScreen();
 });
@@ -19,7 +22,7 @@ it('shows no error when the user cancels Apple’s dialog', async () => {
   environment.services.appleSignIn!.outcome = 'cancel';
   await renderApp(environment);
 
-  await pressButton('Sign in with Apple');
+  await pressControl('Sign in with Apple');
 
   expect(screen.queryByRole('alert')).toBeNull();
   expect(
@@ -32,7 +35,7 @@ it('reports a failure of Apple’s dialog', async () => {
   environment.services.appleSignIn!.outcome = 'fail';
   await renderApp(environment);
 
-  await pressButton('Sign in with Apple');
+  await pressControl('Sign in with Apple');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     /Apple couldn’t sign you in/,
@@ -44,7 +47,7 @@ it('says so when Apple sign-in fails because the phone is offline', async () => 
   environment.services.network.setOnline(false);
   await renderApp(environment);
 
-  await pressButton('Sign in with Apple');
+  await pressControl('Sign in with Apple');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/You’re offline/);
 });

@@ -1,11 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime} from '../../../../dev/testing';
+import {advanceTime, setOnline} from '../../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
   renderFeed,
-  setOnline,
 } from '../../../../dev/testing/feed';
 import {changeDeviceTimezone} from '../../../../dev/testing/timezone';
 

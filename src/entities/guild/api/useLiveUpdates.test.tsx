@@ -3,8 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {closeLiveSockets, removeGuildMember} from '../../../../dev/api/guilds';
 import {setRating} from '../../../../dev/samples/guildChanges';
 import {createMathematicsGuild} from '../../../../dev/samples/guilds';
-import {setAppState} from '../../../../dev/testing';
-import {pressControl, setOnline} from '../../../../dev/testing/feed';
+import {pressControl, setAppState, setOnline} from '../../../../dev/testing';
 import {
   changeServer,
   createGuildEnvironment,

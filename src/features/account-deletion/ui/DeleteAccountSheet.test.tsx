@@ -4,13 +4,11 @@ import {addSampleProfile} from '../../../../dev/samples/profile';
 import {
   advanceTime,
   createTestEnvironment,
+  pressControl,
+  setOnline,
   type TestEnvironment,
 } from '../../../../dev/testing';
-import {
-  pressControl,
-  renderFeed,
-  setOnline,
-} from '../../../../dev/testing/feed';
+import {renderFeed} from '../../../../dev/testing/feed';
 import {renderSettings} from '../../../../dev/testing/settings';
 import type {User} from '../../../shared/api';
 

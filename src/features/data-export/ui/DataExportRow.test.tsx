@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime} from '../../../../dev/testing';
 import {
+  advanceTime,
   flushRequests,
   pressControl,
   setOnline,
-} from '../../../../dev/testing/feed';
+} from '../../../../dev/testing';
 import {renderSettings} from '../../../../dev/testing/settings';
 import type {DataExportStatus} from '../../../shared/api';
 

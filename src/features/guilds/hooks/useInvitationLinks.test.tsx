@@ -3,15 +3,13 @@ import {act, screen} from '@testing-library/react-native';
 import {EMAIL_CODE} from '../../../../dev/api';
 import {
   createTestEnvironment,
+  fillField,
+  flushRequests,
+  pressControl,
   type TestEnvironment,
   type TestEnvironmentOptions,
 } from '../../../../dev/testing';
-import {
-  flushRequests,
-  pressControl,
-  renderFeed,
-} from '../../../../dev/testing/feed';
-import {fillField} from '../../../../dev/testing/interactions';
+import {renderFeed} from '../../../../dev/testing/feed';
 
 const LINK = 'witmark://join/K7QM4X';
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createMathematicsGuild} from '../../../../dev/samples/guilds';
-import {pressControl} from '../../../../dev/testing/feed';
+import {pressControl} from '../../../../dev/testing';
 import {
   createGuildEnvironment,
   renderGuild,

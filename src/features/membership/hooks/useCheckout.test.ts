@@ -1,9 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {createTestEnvironment} from '../../../../dev/testing';
-import {pressControl} from '../../../../dev/testing/feed';
+import {
+  createTestEnvironment,
+  pressControl,
+  returnFromBackground,
+} from '../../../../dev/testing';
 import {BUY_YEARLY, openMembership} from '../../../../dev/testing/membership';
-import {returnFromBackground} from '../../../../dev/testing/settings';
 
 describe('a payment whose upload fails', () => {
   async function buyWithoutConfirmation() {

@@ -1,12 +1,12 @@
 import {act} from '@testing-library/react-native';
 
-import {createTestEnvironment} from '../../../../dev/testing';
 import {
+  createTestEnvironment,
   flushRequests,
-  renderFeed,
+  returnFromBackground,
   setOnline,
-} from '../../../../dev/testing/feed';
-import {returnFromBackground} from '../../../../dev/testing/settings';
+} from '../../../../dev/testing';
+import {renderFeed} from '../../../../dev/testing/feed';
 
 async function createSubscriberEnvironment() {
   const environment = createTestEnvironment();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../../dev/testing/feed';
+import {pressControl} from '../../../../dev/testing';
 import {renderSettings} from '../../../../dev/testing/settings';
 
 const MAX_PHOTO_BYTES = 5 * 1024 * 1024;

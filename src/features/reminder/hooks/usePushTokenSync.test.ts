@@ -1,6 +1,8 @@
-import {createTestEnvironment} from '../../../../dev/testing';
+import {
+  createTestEnvironment,
+  returnFromBackground,
+} from '../../../../dev/testing';
 import {renderFeed} from '../../../../dev/testing/feed';
-import {returnFromBackground} from '../../../../dev/testing/settings';
 
 function createPermittedEnvironment() {
   const environment = createTestEnvironment();

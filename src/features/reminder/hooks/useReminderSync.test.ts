@@ -1,15 +1,18 @@
 import {screen} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import {advanceTime, setAppState} from '../../../../dev/testing';
+import {
+  advanceTime,
+  flushRequests,
+  returnFromBackground,
+  setAppState,
+  setOnline,
+} from '../../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
-  flushRequests,
   renderFeed,
-  setOnline,
 } from '../../../../dev/testing/feed';
-import {returnFromBackground} from '../../../../dev/testing/settings';
 
 const STALE_TIME_MS = 31_000;
 

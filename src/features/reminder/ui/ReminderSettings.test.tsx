@@ -1,16 +1,14 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {createTestEnvironment} from '../../../../dev/testing';
 import {
+  createTestEnvironment,
+  fillField,
   flushRequests,
   pressControl,
-  setOnline,
-} from '../../../../dev/testing/feed';
-import {fillField} from '../../../../dev/testing/interactions';
-import {
-  renderSettings,
   returnFromBackground,
-} from '../../../../dev/testing/settings';
+  setOnline,
+} from '../../../../dev/testing';
+import {renderSettings} from '../../../../dev/testing/settings';
 import type {PushPermission} from '../../../shared/services';
 
 function renderReminder(

@@ -1,12 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {advanceTime} from '../../../../dev/testing';
+import {advanceTime, pressControl, setOnline} from '../../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
-  pressControl,
   renderFeed,
-  setOnline,
 } from '../../../../dev/testing/feed';
 
 async function fillReport() {

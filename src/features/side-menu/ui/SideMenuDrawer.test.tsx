@@ -10,9 +10,9 @@ import {
   advanceTime,
   createProfileTabState,
   createTestEnvironment,
+  pressControl,
   renderApp,
 } from '../../../../dev/testing';
-import {pressButton} from '../../../../dev/testing/interactions';
 
 const ANIMATION_TIME_MS = 1000;
 
@@ -46,24 +46,24 @@ beforeEach(async () => {
 });
 
 it('hides the app from screen readers while it is open', async () => {
-  await pressButton('Open menu');
+  await pressControl('Open menu');
 
   expect(screen.getByRole('button', {name: 'Settings'})).toBeOnTheScreen();
   expect(screen.queryByRole('tab', {name: 'Feed'})).toBeNull();
 });
 
 it('closes on a press of the scrim', async () => {
-  await pressButton('Open menu');
+  await pressControl('Open menu');
 
-  await pressButton('Close menu');
+  await pressControl('Close menu');
 
   expect(await isMenuMounted()).toBe(false);
 });
 
 it('closes when a menu row opens a screen', async () => {
-  await pressButton('Open menu');
+  await pressControl('Open menu');
 
-  await pressButton('Settings');
+  await pressControl('Settings');
 
   expect(await isMenuMounted()).toBe(false);
 });
@@ -71,7 +71,7 @@ it('closes when a menu row opens a screen', async () => {
 it('closes on Android’s back button', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await pressButton('Open menu');
+  await pressControl('Open menu');
   platform.restore();
 
   await act(async () =>
@@ -101,7 +101,7 @@ it.each([
 ])(
   'after a drag of %d pt on the open drawer, isOpen=%s',
   async (translationX, isOpen) => {
-    await pressButton('Open menu');
+    await pressControl('Open menu');
 
     await dragDrawer('close', translationX);
 
@@ -116,7 +116,7 @@ it('stays closed when the system cancels the edge swipe', async () => {
 });
 
 it('leaves the edge to the back swipe on a tab’s second screen', async () => {
-  await pressButton(/^History/);
+  await pressControl(/^History/);
 
   await dragDrawer('open', 200);
 
@@ -124,8 +124,8 @@ it('leaves the edge to the back swipe on a tab’s second screen', async () => {
 });
 
 it('takes the edge swipe again on return to the first screen', async () => {
-  await pressButton(/^History/);
-  await pressButton('Back');
+  await pressControl(/^History/);
+  await pressControl('Back');
 
   await dragDrawer('open', 200);
 

@@ -1,16 +1,16 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../../dev/testing';
 import {
   answerCard,
   createFeedEnvironment,
   renderFeed,
   renderOfflineFeed,
 } from '../../../../dev/testing/feed';
-import {pressButton} from '../../../../dev/testing/interactions';
 
 async function openSheet() {
-  await pressButton('Open menu');
-  await pressButton('Sign out');
+  await pressControl('Open menu');
+  await pressControl('Sign out');
 }
 
 async function renderOpenSheet() {
@@ -23,7 +23,7 @@ async function renderOpenSheet() {
 it('ends the session on confirmation', async () => {
   const {tokenStorage} = await renderOpenSheet();
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(await tokenStorage.load()).toBeNull();
   expect(await screen.findByRole('button', {name: /e-mail/})).toBeOnTheScreen();
@@ -32,7 +32,7 @@ it('ends the session on confirmation', async () => {
 it('returns to the menu on cancellation', async () => {
   await renderOpenSheet();
 
-  await pressButton('Stay signed in');
+  await pressControl('Stay signed in');
 
   expect(screen.getByRole('button', {name: 'Settings'})).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ it('reports a keychain failure', async () => {
     .spyOn(tokenStorage, 'clear')
     .mockRejectedValue(new Error('keychain is locked'));
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByText(/couldn’t sign you out/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton} from '../../../../dev/testing/interactions';
+import {pressControl} from '../../../../dev/testing';
 import {renderComponent} from '../../../../dev/testing/renderComponent';
 import {fixedColors} from '../../theme';
 import {Button} from './Button';
@@ -9,7 +9,7 @@ it('calls onPress without the press event', async () => {
   const onPress = jest.fn();
   renderComponent(<Button label="Save" onPress={onPress} />);
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(onPress.mock.calls).toEqual([[]]);
 });
@@ -20,7 +20,7 @@ it.each([{isLoading: true}, {isDisabled: true}])(
     const onPress = jest.fn();
     renderComponent(<Button label="Save" onPress={onPress} {...props} />);
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(onPress).not.toHaveBeenCalled();
   },

@@ -10,9 +10,9 @@ import {
   advanceTime,
   createProfileTabState,
   createTestEnvironment,
+  pressControl,
   renderApp,
 } from '../../../../dev/testing';
-import {pressButton} from '../../../../dev/testing/interactions';
 import {renderComponent} from '../../../../dev/testing/renderComponent';
 import {Text} from '../content/Text';
 import {BottomSheet} from './BottomSheet';
@@ -91,7 +91,7 @@ it('stays open when it is reopened while closing', async () => {
 it('is dismissed by its scrim', async () => {
   const onDismiss = await renderOpenSheet();
 
-  await pressButton('Dismiss');
+  await pressControl('Dismiss');
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
@@ -132,7 +132,7 @@ describe('when a link opens another screen', () => {
   beforeEach(async () => {
     const environment = createTestEnvironment();
     await renderApp(environment, createProfileTabState());
-    await pressButton(/Start a streak/);
+    await pressControl(/Start a streak/);
     await act(async () =>
       environment.services.links.receiveUrl('witmark://join/K7QM4X'),
     );
@@ -144,7 +144,7 @@ describe('when a link opens another screen', () => {
   });
 
   it('returns with its own screen', async () => {
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Last 6 weeks')).toBeOnTheScreen();
   });

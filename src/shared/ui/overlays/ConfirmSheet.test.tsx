@@ -1,4 +1,4 @@
-import {pressButton} from '../../../../dev/testing/interactions';
+import {pressControl} from '../../../../dev/testing';
 import {renderComponent} from '../../../../dev/testing/renderComponent';
 import {ConfirmSheet} from './ConfirmSheet';
 
@@ -21,7 +21,7 @@ it.each([
       />,
     );
 
-    await pressButton('Dismiss');
+    await pressControl('Dismiss');
 
     expect(onDismiss).toHaveBeenCalledTimes(expectedCount);
   },

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime} from '../../../../dev/testing';
-import {pressButton} from '../../../../dev/testing/interactions';
+import {advanceTime, pressControl} from '../../../../dev/testing';
 import {renderComponent} from '../../../../dev/testing/renderComponent';
 import {Button} from '../controls/Button';
 import {useSnackbar} from './Snackbar';
@@ -13,7 +12,7 @@ function SaveButton() {
 
 it('hides a message after a few seconds', async () => {
   renderComponent(<SaveButton />);
-  await pressButton('Save');
+  await pressControl('Save');
   const message = screen.getByText('Saved');
 
   await advanceTime(5000);
@@ -23,10 +22,10 @@ it('hides a message after a few seconds', async () => {
 
 it('gives a second message its full duration', async () => {
   renderComponent(<SaveButton />);
-  await pressButton('Save');
+  await pressControl('Save');
   await advanceTime(3000);
 
-  await pressButton('Save');
+  await pressControl('Save');
   await advanceTime(3000);
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import {
   sampleCard,
   sampleResult,
 } from '../../../../../dev/samples/questionCards';
-import {pressButton} from '../../../../../dev/testing/interactions';
+import {pressControl} from '../../../../../dev/testing';
 import {renderComponent} from '../../../../../dev/testing/renderComponent';
 import {OpenedCard} from './OpenedCard';
 
@@ -41,7 +41,7 @@ it('reports the canonical index of the pressed option', async () => {
   const onChooseOption = jest.fn();
   renderComponent(createCard({onChooseOption}));
 
-  await pressButton('Zama');
+  await pressControl('Zama');
 
   expect(onChooseOption.mock.calls).toEqual([[3]]);
 });
@@ -52,7 +52,7 @@ it.each([{areOptionsEnabled: false}, {answer: lockedAnswer}])(
     const onChooseOption = jest.fn();
     renderComponent(createCard({onChooseOption, ...props}));
 
-    await pressButton('Zama');
+    await pressControl('Zama');
 
     expect(onChooseOption).not.toHaveBeenCalled();
   },
@@ -89,7 +89,7 @@ it.each([
   async (expectedEffect, answer) => {
     const {haptics} = renderComponent(createCard({}));
 
-    await pressButton('Zama');
+    await pressControl('Zama');
     screen.rerender(createCard({answer}));
 
     expect(haptics.playedEffects).toEqual([
