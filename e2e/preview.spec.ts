@@ -20,6 +20,20 @@ test("the browser's offline mode reaches the app", async ({context, phone}) => {
     .toBe(false);
 });
 
+test('the app is online on a computer without a network', async ({
+  page,
+  phone,
+}) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', {value: false}),
+  );
+
+  await phone.launch();
+
+  const services = await phone.getServices();
+  expect(await services.evaluate(({network}) => network.isOnline)).toBe(true);
+});
+
 test('the phone stays offline across a restart', async ({phone}) => {
   await phone.launch();
   await phone.updateSettings({isOffline: true});

@@ -60,16 +60,24 @@ export function createPreviewServices(
   };
   services.links.initialUrl = new URLSearchParams(location.search).get('link');
 
+  // Not navigator.onLine: a computer without a network still reaches its own dev server.
+  let isBrowserOnline = true;
+
   function applySettings(): void {
     const settings = loadSettings();
     services.billing.outcome = settings.billingOutcome;
     services.push.permission = settings.pushPermission;
-    services.network.setOnline(navigator.onLine && !settings.isOffline);
+    services.network.setOnline(isBrowserOnline && !settings.isOffline);
+  }
+
+  function applyConnectionEvent(event: Event): void {
+    isBrowserOnline = event.type === 'online';
+    applySettings();
   }
 
   applySettings();
   subscribeToSettings(applySettings);
-  window.addEventListener('online', applySettings);
-  window.addEventListener('offline', applySettings);
+  window.addEventListener('online', applyConnectionEvent);
+  window.addEventListener('offline', applyConnectionEvent);
   return services;
 }
