@@ -1,7 +1,7 @@
 import {expect} from '../support';
 import {answerByApi, CORRECT_INDEX, test} from './fixtures';
 
-test('check 1: "Limit reached" replaces the 11th new card', async ({
+test('"Limit reached" replaces the 11th new card', async ({
   page,
   phone,
   feed,
@@ -16,7 +16,7 @@ test('check 1: "Limit reached" replaces the 11th new card', async ({
   await expect(page.getByText('Reviews due: 0')).toBeVisible();
 });
 
-test('check 2: a review at the limit is rated with half the K', async ({
+test('a review at the limit is rated with half the K', async ({
   page,
   phone,
   player,
@@ -46,7 +46,7 @@ test('check 2: a review at the limit is rated with half the K', async ({
   await expect(feed.result).toHaveAccessibleName(/^\+10 History/);
 });
 
-test('check 3: a first correct answer at equal ratings gains 20', async ({
+test('a first correct answer at equal ratings gains 20', async ({
   phone,
   feed,
   issueQuestion,
@@ -60,7 +60,7 @@ test('check 3: a first correct answer at equal ratings gains 20', async ({
   await expect(feed.result).toHaveAccessibleName('+20 History, now 1,220');
 });
 
-test('check 4: a question rated 2250 is Legendary', async ({
+test('a question rated 2250 is Legendary', async ({
   phone,
   feed,
   issueQuestion,
@@ -72,10 +72,7 @@ test('check 4: a question rated 2250 is Legendary', async ({
   await expect(feed.card.getByText('Legendary')).toBeVisible();
 });
 
-test('check 5: earlier cards keep their revealed answers', async ({
-  phone,
-  feed,
-}) => {
+test('earlier cards keep their revealed answers', async ({phone, feed}) => {
   await phone.launch();
   await feed.dismissCoaching();
   await feed.playCards(2);
@@ -89,7 +86,7 @@ test('check 5: earlier cards keep their revealed answers', async ({
   }
 });
 
-test('check 10: "Pending rating" resolves after a reconnect', async ({
+test('"Pending rating" resolves after a reconnect', async ({
   context,
   phone,
   feed,
@@ -106,7 +103,7 @@ test('check 10: "Pending rating" resolves after a reconnect', async ({
   await expect(feed.card.getByText('Pending rating')).toHaveCount(0);
 });
 
-test('check 11: the grade Good schedules the first review', async ({
+test('the grade Good schedules the first review', async ({
   page,
   phone,
   feed,

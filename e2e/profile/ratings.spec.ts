@@ -2,7 +2,7 @@ import {CORRECT_INDEX, test} from '../feed/fixtures';
 import {expect} from '../support';
 import {launchProfile, tapButton} from './navigation';
 
-test('check 12: all 22 rows of a fresh account read Unrated', async ({
+test('all 22 rows of a fresh account read Unrated', async ({
   page,
   phone,
   player: _player,
