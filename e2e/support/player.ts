@@ -38,17 +38,3 @@ export async function registerPlayer(
   await api.POST('/me/display-name', {body: {displayName}});
   return {id: tokens.userId, email, displayName, api};
 }
-
-/** Gives `player` a subscription for one year, without the phone's store. */
-export async function grantMembership(
-  devServer: DevServerClient,
-  player: Player,
-): Promise<void> {
-  const expiresAt = await devServer.getCurrentTime();
-  expiresAt.setUTCFullYear(expiresAt.getUTCFullYear() + 1);
-  const {receipt} = await devServer.issueReceipt({
-    productId: 'yearly',
-    expiresAt: expiresAt.toISOString(),
-  });
-  await player.api.PUT('/me/entitlement', {body: {receipt}});
-}
